@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { instantSchema, monthSchema } from '../values/day';
+import { idSchema } from '../values/text';
+
+export const REMEMBERED_EDITS = 10;
+export const REMEMBERED_MONTHS = 120;
+
+/** What every synced document carries beside its own fields. */
+export const envelopeSchema = z.strictObject({
+  ownerId: idSchema,
+  revision: z.int().min(1),
+  /** The latest edits, oldest first. The last one names this version. */
+  editIds: z.array(idSchema).min(1).max(REMEMBERED_EDITS),
+  createdAt: instantSchema,
+  /** By the editing device's clock, which may be wrong. */
+  editedAt: instantSchema,
+  deletedAt: instantSchema.nullable(),
+  /** Every month the record was ever dated in, so that a device knows which shards to clear. */
+  months: z.array(monthSchema).max(REMEMBERED_MONTHS),
+});
+
+export type Envelope = z.infer<typeof envelopeSchema> & {
+  id: string;
+  /** Server time of the last write in milliseconds; 0 until this device has read it back. */
+  syncedAt: number;
+};
+
+export type Stored<Fields> = Fields & Envelope;
+
+/** The id of the only record in a collection that holds one. */
+export const ONLY = 'only';
+
+export const isLive = (record: Envelope): boolean => record.deletedAt === null;
+
+export const versionOf = (record: Envelope | undefined): string | null =>
+  record?.editIds.at(-1) ?? null;
+
+const ENVELOPE_KEYS = new Set([...Object.keys(envelopeSchema.shape), 'id', 'syncedAt']);
+
+/** A record's own fields, without its envelope. */
+export const fieldsOf = <Record extends object>(record: Record) =>
+  Object.fromEntries(Object.entries(record).filter(([key]) => !ENVELOPE_KEYS.has(key))) as Omit<
+    Record,
+    keyof Envelope
+  >;
