@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
-import { MAX_AMOUNT, roundAmount, type Amount } from '../values/money';
+import { MAX_AMOUNT, type Amount } from '../values/money';
 
 /** A place in a household. Records name seats, not people, so they outlive a deleted account. */
 export const seatSchema = z.enum(['a', 'b']);
@@ -55,10 +55,4 @@ interface SplitAmount {
 export function exactShareA({ amount, amountHome }: SplitAmount, split: Split): Big {
   const whole = split.mode === 'exact' ? Math.abs(amount) : WHOLE_SHARE;
   return whole === 0 ? new Big(0) : new Big(-amountHome).times(split.shareA).div(whole);
-}
-
-/** Each seat's share of one entry, for display. Balances round once a month instead. */
-export function sharesOf(entry: SplitAmount, split: Split): Record<Seat, Amount> {
-  const a = roundAmount(exactShareA(entry, split));
-  return { a, b: 0 - entry.amountHome - a };
 }

@@ -15,7 +15,7 @@ export const envelopeSchema = z.strictObject({
   /** By the editing device's clock, which may be wrong. */
   editedAt: instantSchema,
   deletedAt: instantSchema.nullable(),
-  /** Every month the record was ever dated in, so that a device knows which shards to clear. */
+  /** Every month the record was dated in, its current one last: the shards it has to leave. */
   months: z.array(monthSchema).max(REMEMBERED_MONTHS),
 });
 
@@ -43,3 +43,22 @@ export const fieldsOf = <Record extends object>(record: Record) =>
     Record,
     keyof Envelope
   >;
+
+interface Snapshot {
+  id: string;
+  data(): object | undefined;
+}
+
+/** Reads a snapshot from either Firestore SDK. Rules and functions have checked its fields. */
+export function fromSnapshot<Record extends Envelope>(snapshot: Snapshot): Record | undefined {
+  const data = snapshot.data() as { syncedAt: { toMillis(): number } } | undefined;
+  return data && ({ ...data, id: snapshot.id, syncedAt: data.syncedAt.toMillis() } as Record);
+}
+
+export const fromSnapshots = <Record extends Envelope>(snapshots: Snapshot[]): Record[] =>
+  snapshots.flatMap((snapshot) => fromSnapshot<Record>(snapshot) ?? []);
+
+/** The document to write, stamped with the SDK's own marker for the server's time. */
+export function toDocument<Stamp>({ id: _id, ...document }: Envelope, serverTime: Stamp) {
+  return { ...document, syncedAt: serverTime };
+}

@@ -1,0 +1,42 @@
+import type { z } from 'zod';
+import { accountCollections } from '../account/collections';
+import { budgetCollections } from '../budgets/collections';
+import { householdCollections } from '../household/collections';
+import { ledgerCollections } from '../ledger/collections';
+import type { Collection, Writer } from './collection';
+import type { Stored } from './envelope';
+import { kindOfSpace, type Space } from './space';
+
+/** Listing a collection here is all it takes to have it mirrored, queued and typed. */
+const COLLECTIONS = {
+  ...accountCollections,
+  ...budgetCollections,
+  ...householdCollections,
+  ...ledgerCollections,
+};
+
+export type CollectionName = keyof typeof COLLECTIONS;
+export type FieldsOf<Name extends CollectionName> = z.infer<(typeof COLLECTIONS)[Name]['schema']>;
+export type RecordOf<Name extends CollectionName> = Stored<FieldsOf<Name>>;
+
+/** One collection of one space. */
+export interface Place<Name extends CollectionName = CollectionName> {
+  space: Space;
+  collection: Name;
+}
+
+export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
+
+export const collectionNamed = (name: CollectionName): Collection => COLLECTIONS[name];
+
+export const writerOf = ({ space, collection }: Place): Writer | undefined =>
+  collectionNamed(collection).writers[kindOfSpace(space)];
+
+export const mirroredIn = (space: Space): Place[] =>
+  COLLECTION_NAMES.map((collection) => ({ space, collection })).filter(
+    (place) => writerOf(place) && !collectionNamed(place.collection).unmirrored,
+  );
+
+/** Shared entries keep their content when deleted, and their losing edits, for the activity log. */
+export const isLogged = ({ space, collection }: Place): boolean =>
+  collection === 'entries' && kindOfSpace(space) === 'households';

@@ -1,0 +1,66 @@
+import { monthOf } from '../values/day';
+import { collectionNamed, type Place } from './collections';
+import { REMEMBERED_EDITS, REMEMBERED_MONTHS, versionOf, type Envelope } from './envelope';
+
+/** One change to one record: its whole new content, or its deletion. */
+export interface Edit extends Place {
+  id: string;
+  recordId: string;
+  /** Empty for a deletion that keeps no content. */
+  fields: object;
+  deleted: boolean;
+  /** The version on screen when the edit was made; null for a new record. */
+  baseVersion: string | null;
+  editedAt: number;
+  /** Made by the app and not by a person, so it gives way to any version it has not seen. */
+  yields: boolean;
+}
+
+type Verdict = 'apply' | 'duplicate' | 'superseded' | 'yielded';
+
+/** Last write wins. Capping the stored time at the server's stops a fast clock winning for ever. */
+export function judgeEdit(stored: Envelope | undefined, edit: Edit): Verdict {
+  if (!stored) return 'apply';
+  if (stored.editIds.includes(edit.id)) return 'duplicate';
+  if (versionOf(stored) === edit.baseVersion) return 'apply';
+  if (edit.yields) return 'yielded';
+  return edit.editedAt > Math.min(stored.editedAt, stored.syncedAt) ? 'apply' : 'superseded';
+}
+
+function monthsAfter(stored: Envelope | undefined, { collection, fields }: Edit) {
+  const months = stored?.months ?? [];
+  if (!collectionNamed(collection).monthly || !('date' in fields)) return months;
+  const current = monthOf(String(fields.date));
+  return [...months.filter((month) => month !== current), current].slice(-REMEMBERED_MONTHS);
+}
+
+export const envelopeAfter = (
+  stored: Envelope | undefined,
+  edit: Edit,
+  ownerId: string,
+): Envelope => ({
+  id: edit.recordId,
+  ownerId: stored?.ownerId ?? ownerId,
+  revision: (stored?.revision ?? 0) + 1,
+  editIds: [...(stored?.editIds ?? []), edit.id].slice(-REMEMBERED_EDITS),
+  createdAt: stored?.createdAt ?? edit.editedAt,
+  editedAt: edit.editedAt,
+  deletedAt: edit.deleted ? edit.editedAt : null,
+  months: monthsAfter(stored, edit),
+  syncedAt: 0,
+});
+
+export const applyEdit = (stored: Envelope | undefined, edit: Edit, ownerId: string): Envelope => ({
+  ...edit.fields,
+  ...envelopeAfter(stored, edit, ownerId),
+});
+
+/** The edit that files a losing edit beside the shared entry it lost to. */
+export const asSuperseded = (edit: Edit): Edit => ({
+  ...edit,
+  collection: 'supersededEdits',
+  recordId: edit.id,
+  fields: { ...edit.fields, entryId: edit.recordId },
+  baseVersion: null,
+  yields: true,
+});

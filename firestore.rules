@@ -1,0 +1,289 @@
+// Written by `npm run rules` from rules/*.rules and the schemas in domain/.
+rules_version = '2';
+
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function next() {
+      return request.resource.data;
+    }
+
+    function isUser(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    // A sign-in token outlives a deleted account by up to an hour, and must not write it back.
+    function ownsAccount(userId) {
+      return isUser(userId) && exists(/databases/$(database)/documents/users/$(userId)/standing/only);
+    }
+
+    function privateLedger(userId, ledgerId) {
+      return get(/databases/$(database)/documents/users/$(userId)/ledgers/$(ledgerId)).data;
+    }
+
+    function ownsOpenLedger(userId, ledgerId) {
+      return isUser(userId) && privateLedger(userId, ledgerId).archived == false;
+    }
+
+    function household(householdId) {
+      return get(/databases/$(database)/documents/households/$(householdId)).data;
+    }
+
+    function readsHousehold(householdId) {
+      return request.auth != null && request.auth.uid in household(householdId).memberIds;
+    }
+
+    function writesHousehold(householdId) {
+      return readsHousehold(householdId) && household(householdId).status == 'active';
+    }
+
+    // Every client write: the caller owns the document for good, and builds on its stored revision.
+    function isOwnWrite() {
+      let d = next();
+      return isUser(d.ownerId) && d.syncedAt == request.time && hasEnvelope(d)
+        && (resource == null
+          ? d.revision == 1
+          : d.revision == resource.data.revision + 1 && keeps(['ownerId', 'createdAt']));
+    }
+
+    function keeps(fields) {
+      return resource == null || !next().diff(resource.data).affectedKeys().hasAny(fields);
+    }
+
+    function isLive() {
+      return next().deletedAt == null;
+    }
+
+    // Clients never delete: they leave a tombstone with no content, which other devices can see.
+    function isTombstone() {
+      return !isLive() && next().keys().hasOnly(envelopeKeys());
+    }
+
+    function isCategoryOf(ledgerId, categoryId) {
+      return categoryId.matches(ledgerId + '_.+');
+    }
+
+    match /users/{userId} {
+      match /standing/{id} {
+        allow read: if isUser(userId);
+      }
+
+      match /profile/{id} {
+        allow read: if isUser(userId);
+        allow update: if isUser(userId) && isOwnWrite() && isLive() && profileShape(next());
+      }
+
+      match /streak/{id} {
+        allow read: if isUser(userId);
+        allow create, update: if id == 'only' && ownsAccount(userId) && isOwnWrite() && isLive()
+          && streakShape(next());
+      }
+
+      match /readMarks/{feed} {
+        allow read: if isUser(userId);
+        allow create, update: if ownsAccount(userId) && isOwnWrite() && isLive()
+          && readMarksShape(next());
+      }
+    }
+
+    function isSoundEntry(d, ledgerCurrency) {
+      return isCategoryOf(d.ledgerId, d.categoryId)
+        && (d.amount < 0
+          ? d.amountHome <= 0 && d.kind in ['expense', 'transfer']
+          : d.amount > 0 && d.amountHome >= 0 && d.kind != 'expense')
+        && (d.currency != ledgerCurrency || d.amountHome == d.amount);
+    }
+
+    function isFiledByDate(d) {
+      return d.months[d.months.size() - 1] == d.date[0:7];
+    }
+
+    function isSharedEntry(d, householdId) {
+      return d.ledgerId == householdId && d.paidBy != null
+        && d.split.shareA <= (d.split.mode == 'exact' ? math.abs(d.amount) : 10000)
+        && isSoundEntry(d, household(householdId).currency);
+    }
+
+    match /users/{userId}/entries/{entryId} {
+      function isPrivateEntry(d) {
+        return ownsOpenLedger(userId, d.ledgerId) && entriesShape(d) && isFiledByDate(d)
+          && d.paidBy == null && d.split == null
+          && isSoundEntry(d, privateLedger(userId, d.ledgerId).currency)
+          && (resource != null || d.importId == null || isInOpenImport(d));
+      }
+
+      allow read: if isUser(userId);
+      allow create, update: if isOwnWrite()
+        && (isLive() ? isPrivateEntry(next()) : isTombstone() && ownsAccount(userId));
+    }
+
+    match /households/{householdId} {
+      // A deleted shared entry keeps its content, for the activity log.
+      match /entries/{entryId} {
+        allow read: if readsHousehold(householdId);
+        allow create, update: if writesHousehold(householdId) && isOwnWrite() && entriesShape(next())
+          && isSharedEntry(next(), householdId) && isFiledByDate(next())
+          && (resource == null
+            ? next().importId == null || isInOpenImport(next())
+            : keeps(['importId']));
+      }
+
+      match /supersededEdits/{editId} {
+        allow read: if readsHousehold(householdId);
+        allow create: if writesHousehold(householdId) && isOwnWrite() && supersededEditsShape(next())
+          && isSharedEntry(next(), householdId)
+          && isUser(get(/databases/$(database)/documents/households/$(householdId)/entries/$(next().entryId)).data.ownerId);
+      }
+    }
+
+    match /households/{householdId} {
+      allow read: if request.auth != null && request.auth.uid in resource.data.memberIds;
+
+      // Held jointly, so written only by functions.
+      match /{collection}/{id} {
+        allow read: if collection in ['categories', 'budgets', 'splitSetting', 'settlements']
+          && readsHousehold(householdId);
+      }
+    }
+
+    function isInOpenImport(entry) {
+      let opened = get(/databases/$(database)/documents/users/$(request.auth.uid)/imports/$(entry.importId)).data;
+      return opened.status == 'open' && opened.ledgerId == entry.ledgerId;
+    }
+
+    match /users/{userId} {
+      // The server makes, archives and restores ledgers, since the free tier counts them.
+      match /ledgers/{ledgerId} {
+        allow read: if isUser(userId);
+        allow update: if isUser(userId) && isOwnWrite() && isLive() && ledgersShape(next())
+          && keeps(['kind', 'currency', 'archived', 'deletedAt']);
+      }
+
+      match /categories/{categoryId} {
+        allow read: if isUser(userId);
+        allow create, update: if ownsOpenLedger(userId, next().ledgerId) && isOwnWrite() && isLive()
+          && categoriesShape(next()) && keeps(['ledgerId'])
+          && isCategoryOf(next().ledgerId, categoryId)
+          && (next().mergedInto == null
+            || categoryId != next().ledgerId + '_other' && isCategoryOf(next().ledgerId, next().mergedInto));
+      }
+
+      match /budgets/{budgetId} {
+        allow read: if isUser(userId);
+        allow create, update: if ownsOpenLedger(userId, next().ledgerId) && isOwnWrite() && isLive()
+          && budgetsShape(next())
+          && (next().categoryId == null
+            ? budgetId == next().ledgerId + '_' + next().from
+            : budgetId == next().categoryId + '_' + next().from
+              && isCategoryOf(next().ledgerId, next().categoryId));
+      }
+    }
+
+    function envelopeKeys() {
+      return ['ownerId', 'revision', 'editIds', 'createdAt', 'editedAt', 'deletedAt', 'months', 'syncedAt'];
+    }
+
+    function hasEnvelope(d) {
+      return d.ownerId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+        && d.revision is int && d.revision >= 1
+        && d.editIds is list && d.editIds.size() >= 1 && d.editIds.size() <= 10 && d.editIds.join(' ').matches('(([A-Za-z0-9][A-Za-z0-9_-]{0,199})( ([A-Za-z0-9][A-Za-z0-9_-]{0,199}))*)?') && d.editIds.join('').matches('[^ ]*')
+        && d.createdAt is int && d.createdAt >= 0
+        && d.editedAt is int && d.editedAt >= 0
+        && (d.deletedAt == null || d.deletedAt is int && d.deletedAt >= 0)
+        && d.months is list && d.months.size() <= 120 && d.months.join(' ').matches('(((19|20|21)[0-9]{2}-(0[1-9]|1[0-2]))( ((19|20|21)[0-9]{2}-(0[1-9]|1[0-2])))*)?') && d.months.join('').matches('[^ ]*');
+    }
+
+    function budgetsShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['ledgerId', 'categoryId', 'from', 'limit', 'rollover']))
+        && d.ledgerId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+        && (d.categoryId == null || d.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
+        && d.from.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])')
+        && (d.limit == null || d.limit is int && d.limit >= 1 && d.limit <= 9999999999999)
+        && d.rollover is bool;
+    }
+
+    function categoriesShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['ledgerId', 'name', 'icon', 'hue', 'order', 'forIncome', 'mergedInto']))
+        && d.ledgerId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+        && d.name is string && d.name.size() >= 1 && d.name.size() <= 40
+        && d.icon.matches('[a-z0-9-]{1,40}')
+        && d.hue in ['blue', 'green', 'coral', 'amber', 'teal', 'violet', 'pink', 'slate']
+        && d.order is int && d.order >= 0 && d.order <= 1000000
+        && d.forIncome is bool
+        && (d.mergedInto == null || d.mergedInto.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'));
+    }
+
+    function entriesShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['amount', 'currency', 'amountHome', 'fxRate', 'rateDate', 'rateSource', 'ledgerId', 'kind', 'date', 'payee', 'categoryId', 'note', 'paidBy', 'split', 'recurringId', 'importId', 'receiptPath']))
+        && d.amount is int && d.amount >= -9999999999999 && d.amount <= 9999999999999
+        && d.currency.matches('[A-Z]{3}')
+        && d.amountHome is int && d.amountHome >= -9999999999999 && d.amountHome <= 9999999999999
+        && d.fxRate.matches('[0-9]{1,14}([.][0-9]{1,20})?')
+        && (d.rateDate == null || d.rateDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
+        && d.rateSource in ['same', 'table', 'pending', 'typed', 'charged']
+        && d.ledgerId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+        && d.kind in ['expense', 'refund', 'income', 'transfer']
+        && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && d.payee is string && d.payee.size() <= 120
+        && d.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+        && d.note is string && d.note.size() <= 500
+        && (d.paidBy == null || d.paidBy in ['a', 'b', 'joint'])
+        && (d.split == null || d.split.keys().hasOnly(['mode', 'shareA']) && d.split.mode in ['equal', 'percent', 'income', 'exact'] && d.split.shareA is int && d.split.shareA >= 0 && d.split.shareA <= 9999999999999)
+        && (d.recurringId == null || d.recurringId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
+        && (d.importId == null || d.importId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
+        && (d.receiptPath == null || d.receiptPath is string && d.receiptPath.size() <= 200);
+    }
+
+    function ledgersShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['kind', 'name', 'currency', 'timeZone', 'monthStartDay', 'archived']))
+        && d.kind in ['personal', 'sub']
+        && d.name is string && d.name.size() <= 40
+        && d.currency.matches('[A-Z]{3}')
+        && d.timeZone is string && d.timeZone.size() >= 1 && d.timeZone.size() <= 64
+        && d.monthStartDay is int && d.monthStartDay >= 1 && d.monthStartDay <= 31
+        && d.archived is bool;
+    }
+
+    function profileShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['displayName', 'homeCurrency', 'monthlyIncome', 'biometric', 'maskWidget', 'billReminders']))
+        && d.displayName is string && d.displayName.size() >= 1 && d.displayName.size() <= 40
+        && d.homeCurrency.matches('[A-Z]{3}')
+        && (d.monthlyIncome == null || d.monthlyIncome.keys().hasOnly(['amount', 'currency']) && d.monthlyIncome.amount is int && d.monthlyIncome.amount >= 0 && d.monthlyIncome.amount <= 9999999999999 && d.monthlyIncome.currency.matches('[A-Z]{3}'))
+        && d.biometric is bool
+        && d.maskWidget is bool
+        && d.billReminders is bool;
+    }
+
+    function readMarksShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['readUpTo']))
+        && d.readUpTo is int && d.readUpTo >= 0;
+    }
+
+    function streakShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['days', 'lastLogDate']))
+        && d.days is int && d.days >= 1 && d.days <= 100000
+        && d.lastLogDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+    }
+
+    function supersededEditsShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['amount', 'currency', 'amountHome', 'fxRate', 'rateDate', 'rateSource', 'ledgerId', 'kind', 'date', 'payee', 'categoryId', 'note', 'paidBy', 'split', 'recurringId', 'importId', 'receiptPath', 'entryId']))
+        && d.amount is int && d.amount >= -9999999999999 && d.amount <= 9999999999999
+        && d.currency.matches('[A-Z]{3}')
+        && d.amountHome is int && d.amountHome >= -9999999999999 && d.amountHome <= 9999999999999
+        && d.fxRate.matches('[0-9]{1,14}([.][0-9]{1,20})?')
+        && (d.rateDate == null || d.rateDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
+        && d.rateSource in ['same', 'table', 'pending', 'typed', 'charged']
+        && d.ledgerId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+        && d.kind in ['expense', 'refund', 'income', 'transfer']
+        && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && d.payee is string && d.payee.size() <= 120
+        && d.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+        && d.note is string && d.note.size() <= 500
+        && (d.paidBy == null || d.paidBy in ['a', 'b', 'joint'])
+        && (d.split == null || d.split.keys().hasOnly(['mode', 'shareA']) && d.split.mode in ['equal', 'percent', 'income', 'exact'] && d.split.shareA is int && d.split.shareA >= 0 && d.split.shareA <= 9999999999999)
+        && (d.recurringId == null || d.recurringId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
+        && (d.importId == null || d.importId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
+        && (d.receiptPath == null || d.receiptPath is string && d.receiptPath.size() <= 200)
+        && d.entryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}');
+    }
+  }
+}

@@ -1,0 +1,33 @@
+import { setUpAccountCall } from '@/domain/account/calls';
+import { NEW_STANDING, newProfile } from '@/domain/account/collections';
+import { PERSONAL_LEDGER_ID } from '@/domain/ledger/ledger';
+import { ONLY } from '@/domain/records/envelope';
+import { userSpace } from '@/domain/records/space';
+import { createPrivateLedger } from '../ledgers/newLedger';
+import { callable } from '../platform/callable';
+import type { Clock } from '../platform/clock';
+import { records, transact } from '../platform/records';
+
+/** Makes the profile and the personal ledger. A second call changes nothing. */
+export const setUpAccount = (clock: Clock) =>
+  callable(setUpAccountCall, ({ displayName, ...setup }, userId) =>
+    transact(async (transaction) => {
+      const space = userSpace(userId);
+      if (await records(space, 'profile').get(ONLY, transaction)) return null;
+
+      const by = { ownerId: userId, now: clock.now() };
+      records(space, 'profile').create(
+        transaction,
+        ONLY,
+        newProfile(displayName, setup.currency),
+        by,
+      );
+      records(space, 'standing').create(transaction, ONLY, NEW_STANDING, by);
+      createPrivateLedger(
+        transaction,
+        { ...setup, id: PERSONAL_LEDGER_ID, kind: 'personal', name: '' },
+        by,
+      );
+      return null;
+    }),
+  );

@@ -1,0 +1,70 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { monthBalance, sharedTotalsOf } from '@/domain/household/balance';
+import { settleCall, undoSettlementCall } from '@/domain/household/calls';
+import { fieldsOf, isLive } from '@/domain/records/envelope';
+import { householdSpace, type Space } from '@/domain/records/space';
+import { Refusal } from '@/domain/server/refusal';
+import type { Month } from '@/domain/values/day';
+import { callable } from '../platform/callable';
+import type { Clock } from '../platform/clock';
+import { records, transact } from '../platform/records';
+import { readActiveHousehold } from './membership';
+
+async function readMonth(transaction: Transaction, space: Space, month: Month) {
+  const [entries, settlements] = await Promise.all([
+    records(space, 'entries').list(
+      (all) => all.where('date', '>=', `${month}-01`).where('date', '<=', `${month}-31`),
+      transaction,
+    ),
+    records(space, 'settlements').list((all) => all.where('month', '==', month), transaction),
+  ]);
+  const totals = sharedTotalsOf(entries.filter(isLive));
+  return {
+    ...monthBalance(month, totals, settlements.filter(isLive)),
+    // Two settlements made at once derive the same id, and only one can create it.
+    nextId: `${month}_${settlements.length + 1}`,
+  };
+}
+
+export const settle = (clock: Clock) =>
+  callable(settleCall, ({ householdId, balances: seen }, userId) =>
+    transact(async (transaction) => {
+      await readActiveHousehold(householdId, userId, transaction);
+      const space = householdSpace(householdId);
+      const months = await Promise.all(
+        seen.map(({ month }) => readMonth(transaction, space, month)),
+      );
+
+      const open = months.filter(({ owedToA }) => owedToA !== 0);
+      if (open.length === 0) throw new Refusal('alreadySettled');
+      if (months.some(({ owedToA }, index) => owedToA !== seen[index]?.owedToA)) {
+        throw new Refusal('balanceChanged');
+      }
+
+      for (const { nextId, month, owedToA } of open) {
+        records(space, 'settlements').create(
+          transaction,
+          nextId,
+          { month, from: owedToA > 0 ? 'b' : 'a', amount: Math.abs(owedToA) },
+          { ownerId: householdId, now: clock.now() },
+        );
+      }
+      return { settlementIds: open.map(({ nextId }) => nextId) };
+    }),
+  );
+
+export const undoSettlement = (clock: Clock) =>
+  callable(undoSettlementCall, ({ householdId, settlementIds }, userId) =>
+    transact(async (transaction) => {
+      await readActiveHousehold(householdId, userId, transaction);
+      const settlements = records(householdSpace(householdId), 'settlements');
+      const stored = await Promise.all(settlementIds.map((id) => settlements.get(id, transaction)));
+      for (const settlement of stored) {
+        if (!settlement) throw new Refusal('notFound');
+        // It keeps its month, so that its sequence number is never used again.
+        if (isLive(settlement))
+          settlements.remove(transaction, settlement, clock.now(), fieldsOf(settlement));
+      }
+      return null;
+    }),
+  );

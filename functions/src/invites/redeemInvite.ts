@@ -1,0 +1,40 @@
+import { redeemInviteCall } from '@/domain/invites/calls';
+import { Refusal } from '@/domain/server/refusal';
+import { MINUTE } from '@/domain/values/duration';
+import { linkPartners } from '../household/link';
+import { callable } from '../platform/callable';
+import type { Clock } from '../platform/clock';
+import { readTally } from '../platform/tally';
+import { transactThenRefuse } from '../platform/verdict';
+import { codeNotFound, invites, readUnexpiredInvite } from './invite';
+
+const FAILURES = 5;
+const WINDOW = 10 * MINUTE;
+const BLOCK = 10 * MINUTE;
+
+/** The block runs from the fifth failure. Tries made during it are not counted. */
+function blockedUntil(failures: number[]): number {
+  const [first, last] = [failures.at(-FAILURES), failures.at(-1)];
+  return first !== undefined && last !== undefined && last - first < WINDOW ? last + BLOCK : 0;
+}
+
+export const redeemInvite = (clock: Clock) =>
+  callable(redeemInviteCall, ({ code }, userId) =>
+    transactThenRefuse(async (transaction) => {
+      const now = clock.now();
+      const failures = await readTally(transaction, `users/${userId}/tallies/wrongInvites`, now);
+      const wait = blockedUntil(failures.times) - now;
+      if (wait > 0) throw new Refusal('codeEntryBlocked', { minutes: Math.ceil(wait / MINUTE) });
+
+      const invite = await readUnexpiredInvite(transaction, code, now);
+      if (!invite || invite.usedAt !== null) {
+        failures.add();
+        return codeNotFound();
+      }
+      if (invite.createdBy === userId) throw new Refusal('ownCode');
+
+      const targetId = await linkPartners(transaction, invite, userId, now);
+      transaction.update(invites().doc(code), { usedAt: now });
+      return { kind: invite.target.kind, targetId };
+    }),
+  );

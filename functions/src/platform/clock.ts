@@ -1,0 +1,4 @@
+/** Handed to every function, so that a test can move time. */
+export interface Clock {
+  now(): number;
+}

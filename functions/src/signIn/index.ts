@@ -1,0 +1,8 @@
+import type { SignInContext } from './codes';
+import { requestCode } from './requestCode';
+import { verifyCode } from './verifyCode';
+
+export const signInFunctions = (context: SignInContext) => ({
+  requestCode: requestCode(context),
+  verifyCode: verifyCode(context),
+});

@@ -1,0 +1,4 @@
+import { writeFileSync } from 'node:fs';
+import { assembleRules } from './assemble';
+
+writeFileSync('firestore.rules', assembleRules());

@@ -1,0 +1,118 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import type { Entry } from '@/domain/ledger/entry';
+import { summarize, type MonthSummary } from '@/domain/ledger/summary';
+import { versionOf, type Envelope } from '@/domain/records/envelope';
+import { groupBy } from '@/domain/values/lists';
+import {
+  placeKey,
+  shardFromKey,
+  type RecordState,
+  type RecordStore,
+} from '@/src/store/recordStore';
+import { isShownIn } from './filing';
+import type { Mirror } from './mirror';
+import type { Outbox } from './outbox';
+import { hasSummary } from './shardFiles';
+
+/** Keeps the earlier value when nothing in it differs, so that no screen draws again. */
+const unlessSame = <Value>(earlier: Value | undefined, later: Value): Value =>
+  earlier !== undefined && shallow(earlier, later) ? earlier : later;
+
+/** Lays the outbox over the mirror and publishes the result to the store. */
+export class View {
+  constructor(
+    private readonly store: RecordStore,
+    private readonly mirror: Mirror,
+    private readonly outbox: Outbox,
+  ) {}
+
+  /** Tombstones and the traces of re-dated records too. */
+  recordsIn(key: string): Map<string, Envelope> {
+    const records = [...(this.mirror.table(key)?.all() ?? []), ...this.outbox.draftsIn(key)];
+    return new Map(records.map((record) => [record.id, record]));
+  }
+
+  /** `storedSummaries` stand for the months that are not loaded. */
+  publishShards(keys: string[], storedSummaries = new Map<string, MonthSummary>()) {
+    const state = this.store.getState();
+    const shards = { ...state.shards };
+    const summaries = new Map<string, MonthSummary | undefined>(storedSummaries);
+
+    for (const key of keys) {
+      const shown = this.mirror.table(key) && this.shownIn(key, state.shards[key]);
+      if (shown && shown === state.shards[key]) continue;
+      if (shown) shards[key] = shown;
+      else delete shards[key];
+      if (hasSummary(key)) summaries.set(key, shown && summarize(shown as Entry[]));
+    }
+
+    this.store.setState({
+      shards: unlessSame(state.shards, shards),
+      months: this.months(state.months),
+      summaries: withSummaries(state.summaries, summaries),
+    });
+  }
+
+  publishQueue() {
+    const refused = this.outbox
+      .refused()
+      .flatMap(({ edit, refusal }) => (refusal ? [{ edit, reason: refusal }] : []));
+    this.store.setState((state) => ({
+      unsent: this.outbox.waiting().length,
+      refused: unlessSame(state.refused, refused),
+    }));
+  }
+
+  publishCoverage() {
+    const { coverage } = this.store.getState();
+    const latest = this.mirror.cursors.coverage();
+    if (!shallow(coverage, latest)) this.store.setState({ coverage: latest });
+  }
+
+  /** A record keeps its identity from draft to confirmed, since its content is the same. */
+  private shownIn(key: string, earlier: readonly Envelope[] | undefined) {
+    const shard = shardFromKey(key);
+    const known = new Map(earlier?.map((record) => [record.id, record]));
+    const shown = [...this.recordsIn(key).values()]
+      .filter((record) => isShownIn(shard, record))
+      .map((record) => {
+        const same = known.get(record.id);
+        return same?.revision === record.revision && versionOf(same) === versionOf(record)
+          ? same
+          : record;
+      });
+    return unlessSame(earlier, shown);
+  }
+
+  private months(earlier: RecordState['months']): RecordState['months'] {
+    const monthly = this.mirror
+      .keys()
+      .map(shardFromKey)
+      .filter(({ month }) => month);
+    const pairs = [...groupBy(monthly, placeKey)].map(([key, shards]) => {
+      const months = shards
+        .flatMap(({ month }) => month ?? [])
+        .sort()
+        .reverse();
+      return [key, unlessSame(earlier[key], months)] as const;
+    });
+    return unlessSame(earlier, Object.fromEntries(pairs));
+  }
+}
+
+function withSummaries(
+  bySpace: RecordState['summaries'],
+  changes: Map<string, MonthSummary | undefined>,
+) {
+  const changed: Record<string, Record<string, MonthSummary>> = {};
+  for (const [key, summary] of changes) {
+    const { space, month = '' } = shardFromKey(key);
+    // Loading a month gives the summary that was already there.
+    const earlier = bySpace[space]?.[month];
+    if (earlier && JSON.stringify(earlier) === JSON.stringify(summary)) continue;
+    const months = (changed[space] ??= { ...bySpace[space] });
+    if (summary) months[month] = summary;
+    else delete months[month];
+  }
+  return unlessSame(bySpace, { ...bySpace, ...changed });
+}
