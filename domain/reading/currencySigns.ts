@@ -91,6 +91,12 @@ const SIGNS = new Map(
     R: 'ZAR',
     'S/': 'PEN',
     KSH: 'KES',
+    บาท: 'THB',
+    BAHT: 'THB',
+    Đ: 'VND',
+    'ر.س': 'SAR',
+    'د.إ': 'AED',
+    KD: 'KWD',
   }),
 );
 
