@@ -13,7 +13,7 @@ const GROUPED = {
 };
 
 /** Arabic and Persian keypads type their own digits and decimal mark. */
-const withLatinDigits = (text: string) =>
+export const withLatinDigits = (text: string) =>
   text
     .normalize('NFKC')
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
