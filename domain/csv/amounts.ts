@@ -71,13 +71,17 @@ export function readAmounts(
   });
   const [fees, balances] = [numbersIn(sheet, 'fee'), numbersIn(sheet, 'balance')];
   const currencyOf = currencyReader(sheet, destination);
-  const directed = sheet.roles.includes('direction');
+  const directed = sheet.roles.includes('direction') && sheet.roles.includes('amount');
+  const hasNegatives = columns.some(({ numbers }) => numbers.some((cell) => cell?.sign === -1));
 
   const written = [...columns.map(({ numbers }) => numbers), fees, balances].flat();
-  const firstCurrency = (sheet.rows[0] && currencyOf(sheet.rows[0])) ?? destination.currency;
+  const currencyOfNumber = (cell: NumberCell) => {
+    const row = sheet.rows[written.indexOf(cell) % sheet.rows.length];
+    return (row && currencyOf(row, cell.unit)) ?? destination.currency;
+  };
   const guess = guessDecimalMark(
     written.filter((cell) => !!cell),
-    firstCurrency,
+    currencyOfNumber,
     destination.locale,
   );
   const mark = choices.decimalMark ?? guess.mark;
@@ -101,8 +105,8 @@ export function readAmounts(
     if (directed && amount !== 0) {
       const word = cellOf(sheet, row, 'direction');
       const direction = directionOf(word);
-      if (direction === 0) return cellProblem('directionUnknown', word);
-      // A negative debit is a reversal.
+      if (direction === 0 && !hasNegatives) return cellProblem('directionUnknown', word);
+      // Debits are positive here, so a minus is money coming back.
       amount = direction > 0 ? Math.abs(amount) : -amount;
     }
     const charge = fee.onTop && fees[index];

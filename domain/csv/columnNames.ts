@@ -2,7 +2,7 @@ import { currencyOfSign } from '../reading/currencySigns';
 import { MONEY_ROLES, type ColumnRole } from './sheet';
 import { mentioning, patternsOf, plainWords } from './words';
 
-const DESCRIPTIONS = `description ?1?, transaction description, desc, title, libelle( de l| d)?( operation)?,
+const DESCRIPTIONS = `description ?1, description, transaction description, desc, title, libelle( de l| d)?( operation)?,
   libelle simplifie, intitule, beschreibung, descripcion, concepto, descrizione, descricao, historico,
   omschrijving, beskrivelse, beskrivning, narrative, narration, particulars, (transaction )?details?,
   item, text, tekst, opis, popis, açıklama, описание, 摘要, 内容, 적요`;
@@ -12,7 +12,9 @@ const NAMES: [ColumnRole, string][] = [
   [
     'date',
     `(transaction|trans|txn|purchase) date, date (de l |d |de )?(operation|transaction), date, datum,
-    (started|booking) date, buchungstag, buchungsdatum, buchung, (posted|posting|post|completed) date,
+    (started|booking) date, buchungstag, buchungsdatum, buchung, (posted|posting|post|completed|entry) date,
+    date (posted|started|completed|comptable|de comptabilisation), (transaktions|transactie|beleg)datum,
+    (fecha|data) (de )?(operacion|operazione|contabile),
     date ?time, fecha, data, dato, tarih, tanggal, päivämäärä, kirjauspäivä, дата, 日付, 日期, 날짜,
     timestamp, day, time, created( on| at)?`,
   ],
@@ -43,8 +45,7 @@ const NAMES: [ColumnRole, string][] = [
   ],
   [
     'direction',
-    `direction, (debit|dr|d) (or )?(credit|cr|c)( indicator)?, (credit|cr|c) (or )?(debit|dr|d)( indicator)?,
-    soll haben, s h, af bij, sens, income expense, (transaction )?type, typ, tipo, kind`,
+    'direction, soll haben, s h, af bij, sens, income expense, in out, 收 支, (transaction )?type, typ, tipo, kind',
   ],
   ['status', 'status, state, statut, etat, estado, stato'],
   [
@@ -53,7 +54,7 @@ const NAMES: [ColumnRole, string][] = [
   ],
   [
     'payee',
-    `payee( name)?, merchant( name)?, (counter ?party|partner|beneficiary)( name| nev)?, vendor, store, shop,
+    `payee( name)?, merchant( name)?, (counter ?party|partner|beneficiary)( name| nev)?, vendor, store, shop, händler,
     recipient, (name )?(auftraggeber |zahlungs)?(empf(a|ae)nger|beg(u|ue)nstigter|beteiligter)( in| auftraggeber| zahlungspflichtiger)?,
     beneficiaire, tiers, beneficiario, naam( omschrijving| tegenpartij)?, mottagare, odbiorca, name, nom,
     ${DESCRIPTIONS}`,
@@ -73,6 +74,7 @@ const WORDS: [ColumnRole, string][] = [
     'date',
     'date, [a-z]*datum[a-z]?, [a-z]*dato, fecha, data, wertstellung, [a-z]+dag, дата, .*(日|时间|일자|일시)',
   ],
+  ['direction', '(deb[ie]t|dr|d) (or )?([ck]redit|cr|c), ([ck]redit|cr|c) (or )?(deb[ie]t|dr|d)'],
   ['balance', 'balance, bal, [a-z]*saldo, solde'],
   ['debit', 'debits?, withdrawals?, outflow, paid out, soll'],
   ['credit', 'credits?, deposits?, inflow, paid in, haben'],
@@ -92,7 +94,7 @@ const WORDS: [ColumnRole, string][] = [
 /** A longer name with one of these is about something other than what the account was charged. */
 const BESIDE_THE_POINT =
   mentioning(`original[a-z]*, origine, foreign, local, etrangere, fremd[a-z]+, ursprung[a-z]*,
-  exchange, conversion, converted, default, split, fees?, tax, vat, due, id, no, number, code, iban, bic,
+  exchange, conversion, converted, default, split, fee, tax, vat, due, id, no, number, code, iban, bic,
   address, city, country, method, card`);
 
 const RULES = NAMES.flatMap(([role, list]) =>
@@ -122,7 +124,7 @@ export interface ColumnName {
 
 export function readColumnName(written: string): ColumnName {
   const unit = plainWords(unitInName(written));
-  const words = plainWords(written.replace(/([a-z])([A-Z])/g, '$1 $2'));
+  const words = plainWords(written.replace(/([a-z])([A-Z])/g, '$1 $2').replace(/#$/, ' no'));
   const bare = unit ? words.replace(new RegExp(` ${unit}s?$`), '') : words;
   const names = unit ? [bare, bare.replace(/ (in|en)$/, '')] : [bare];
 

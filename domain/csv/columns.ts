@@ -1,10 +1,10 @@
 import { isCurrency } from '../values/currency';
-import { readColumnName, type ColumnName } from './columnNames';
+import { readColumnName, unitInName, type ColumnName } from './columnNames';
 import { looksLikeDate, readDateCell } from './dateCell';
 import { directionOf } from './direction';
 import { looksLikeNumber, readNumberCell } from './numberCell';
 import type { Row } from './records';
-import { isBlank, mostly, sampleOf, type ColumnRole, type Roles } from './sheet';
+import { isBlank, MONEY_ROLES, mostly, sampleOf, type ColumnRole, type Roles } from './sheet';
 import type { Table } from './table';
 import { guessUnnamedMoney } from './unnamedMoney';
 
@@ -12,6 +12,8 @@ interface Column extends ColumnName {
   index: number;
   sample: string[];
 }
+
+const FOREIGN_AMOUNT = /^(original|foreign|local).?amount$/i;
 
 const holdsNumbers = ({ sample }: Column) => sample.every(isBlank) || sample.some(looksLikeNumber);
 const holdsDates = ({ sample }: Column) => mostly(sample, looksLikeDate);
@@ -51,10 +53,25 @@ function findDirection(columns: readonly Column[], rows: readonly Row[], amount:
   });
   const named = namedAs(columns, 'direction').filter(({ sample }) => mostly(sample, directionOf));
 
+  if (named.length + unnamed.length === 0) return undefined;
+
+  const priced = rows.filter(({ cells }) => /[1-9]/.test(cells[amount] ?? ''));
+  const signed = priced.some(isNegative);
   return [...named, ...unnamed].find(({ index }) => {
-    const leaving = rows.filter(({ cells }) => directionOf(cells[index] ?? '') < 0);
-    return leaving.length > 0 ? !mostly(leaving, isNegative) : !rows.some(isNegative);
+    const directionIn = ({ cells }: Row) => directionOf(cells[index] ?? '');
+    const debits = priced.filter((row) => directionIn(row) < 0);
+    const tellsEnough = priced.every(directionIn) || debits.length * 2 > priced.length;
+    return !signed || (tellsEnough && mostly(debits, (row) => !isNegative(row)));
   });
+}
+
+/** A code in the amount column's name, as in "Amount (EUR)", leaves no room for a currency column. */
+function findCurrency(columns: readonly Column[], amount: number, header: readonly string[]) {
+  if (isCurrency(unitInName(header[amount] ?? ''))) return undefined;
+  const holdsWords = ({ sample }: Column) => mostly(sample, (cell) => !/\d/.test(cell));
+  const holdsCodes = ({ index, role, ignored, sample }: Column) =>
+    !role && !ignored && Math.abs(index - amount) === 1 && mostly(sample, isCurrency);
+  return namedAs(columns, 'currency').find(holdsWords) ?? columns.find(holdsCodes);
 }
 
 /**
@@ -95,14 +112,13 @@ export function guessColumns({ header, rows }: Table): { roles: Roles; sure: boo
     if (!isNet) give('fee', named('fee').find(holdsNumbers));
   }
 
-  const besideAmount = unnamed().filter(
-    ({ index }) => amount >= 0 && Math.abs(index - amount) === 1,
+  const currency = findCurrency(
+    free(),
+    roles.findIndex((role) => role && MONEY_ROLES.includes(role)),
+    header,
   );
-  const coded = besideAmount.find(({ sample }) => mostly(sample, isCurrency));
-  give(
-    'currency',
-    named('currency').find((column) => !isFilled(column) || holdsText(column)) ?? coded,
-  );
+  const ofForeignAmount = !!currency && FOREIGN_AMOUNT.test(header[currency.index - 1] ?? '');
+  if (!ofForeignAmount) give('currency', currency);
   give('status', named('status')[0]);
   give('category', named('category')[0]);
 
@@ -111,7 +127,9 @@ export function guessColumns({ header, rows }: Table): { roles: Roles; sure: boo
     .sort((a, b) => Number(b.whole) - Number(a.whole) || variety(b) - variety(a));
   give('payee', named('payee')[0] ?? descriptions[0]);
   for (const column of [...named('payee').filter(({ whole }) => whole), ...named('note')]) {
-    give('note', column);
+    const repeatsSign = column.sample.every((cell) => /^(debit|credit|check)$/i.test(cell));
+    if (!repeatsSign) give('note', column);
   }
-  return { roles, sure: sure && !!date };
+  const dateNamed = !!date && (date.whole || dated.length === 1);
+  return { roles, sure: sure && dateNamed && !ofForeignAmount };
 }

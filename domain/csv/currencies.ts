@@ -1,13 +1,13 @@
 import { currencyOfLocale, currencyOfSign } from '../reading/currencySigns';
 import { readColumnName, unitInName } from './columnNames';
-import { isLocalSign, readNumberCell } from './numberCell';
+import { readNumberCell } from './numberCell';
 import type { Destination } from './preview';
 import type { Row } from './records';
 import { cellOf, MONEY_ROLES, type Sheet } from './sheet';
 
 /** From a title such as "Currency: EUR" or "Balance;1.234,56 EUR". */
 function unitInTitle({ cells }: Row): string {
-  const parts = cells.flatMap((cell) => cell.split(':', 2));
+  const parts = cells.flatMap((cell) => cell.split(':', 2)).filter(Boolean);
   const label = parts.findIndex((part) => readColumnName(part).role === 'currency');
   if (label >= 0) return unitInName(parts[label + 1] ?? '');
   const amounts = parts.map(readNumberCell);
@@ -26,6 +26,6 @@ export function currencyReader(sheet: Sheet, { currency, locale }: Destination) 
   return (row: Row, besideAmount = ''): string | null => {
     const unit = cellOf(sheet, row, 'currency') || besideAmount || ofFile;
     if (!unit || unit === currency) return currency;
-    return currencyOfSign(unit, currency, local) ?? (isLocalSign(unit) ? currency : null);
+    return currencyOfSign(unit, currency, local) ?? (unit === besideAmount ? currency : null);
   };
 }

@@ -13,6 +13,14 @@ interface WrittenDate extends DateReadings {
   text: string;
 }
 
+interface DateClues {
+  locale: string;
+  /** The order that the file's money suggests. */
+  hint?: DateOrder;
+  /** The dates were rewritten by a spreadsheet, whose locale may not be the phone's. */
+  rewritten: boolean;
+}
+
 export interface DateColumn {
   dayOf: (cell: string) => Day | null;
   /** Null when the spelling leaves no doubt, as in 2027-03-04 or 4 March. */
@@ -39,22 +47,24 @@ function looksLikelier(dates: readonly WrittenDate[], rival: DateOrder, order: D
   return tighter || (theirs.sorted && !ours.sorted && theirs.span < ours.span);
 }
 
-function guessOrder(dates: readonly WrittenDate[], locale: string, hint: DateOrder | undefined) {
+function guessOrder(dates: readonly WrittenDate[], { locale, hint, rewritten }: DateClues) {
   const counts = ORDERS.map((order) => dates.filter((date) => date[order]).length);
   const fitting = ORDERS.filter((_, index) => counts[index] === Math.max(...counts));
   const local = dateOrderOf(locale);
-  const ofFile = dates.some(({ text }) => DOTTED.test(text)) ? 'dmy' : hint;
-  const order = [ofFile, local, ...ORDERS].find((each) => each && fitting.includes(each)) ?? local;
+  const dotted = dates.some(({ text }) => DOTTED.test(text));
+  const ofFile = dotted ? 'dmy' : hint;
+  const preferred = local === 'ymd' ? [local, ofFile] : [ofFile, local];
+  const order = [...preferred, ...ORDERS].find((each) => each && fitting.includes(each)) ?? local;
 
-  // Canadians write the day first about as often as the month.
-  const localeDecides = order === local && localeParts(locale).region !== 'CA';
+  // Nobody puts the month first between dots. Canadians write either order.
+  const localeDecides = order === local && !rewritten && localeParts(locale).region !== 'CA';
+  const settled = localeDecides || (dotted && order === 'dmy');
   const rival = ORDERS.find((other) => {
-    if (other === order) return false;
+    if (other === order || (dotted && other === 'mdy')) return false;
     if (!fitting.includes(other)) {
       return other !== 'ymd' && dates.some((date) => date[other] && !date[order]);
     }
-    const unsettled = other === local || (other !== 'ymd' && !localeDecides && order !== ofFile);
-    return unsettled || looksLikelier(dates, other, order);
+    return (other !== 'ymd' && !settled) || looksLikelier(dates, other, order);
   });
   return { order, rival };
 }
@@ -69,18 +79,19 @@ function questionAbout(dates: readonly WrittenDate[], order: DateOrder, rival: D
 
 /**
  * The order is the one in which most of the column can be read, then the locale's. It is
- * questioned when the file speaks against it. `hint` is the order that the file's money suggests.
+ * questioned when the file speaks against it.
  */
 export function readDateColumn(
   cells: readonly string[],
-  { locale, hint, chosen }: { locale: string; hint?: DateOrder; chosen?: DateOrder },
+  clues: DateClues,
+  chosen?: DateOrder,
 ): DateColumn {
   const dates = [...new Set(cells)].flatMap((text) => {
     const readings = readDateCell(text);
     return readings ? { text, ...readings } : [];
   });
   const matters = dates.some(({ dmy, mdy, ymd }) => dmy !== mdy || dmy !== ymd);
-  const guess = matters && !chosen ? guessOrder(dates, locale, hint) : null;
+  const guess = matters && !chosen ? guessOrder(dates, clues) : null;
   const order = chosen ?? guess?.order ?? 'ymd';
   const days = new Map(dates.map((date) => [date.text, date[order]]));
   return {

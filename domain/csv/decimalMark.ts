@@ -12,7 +12,7 @@ const markOfLocale = (locale: string): DecimalMark =>
  */
 export function guessDecimalMark(
   numbers: readonly NumberCell[],
-  currency: string,
+  currencyOf: (number: NumberCell) => string,
   locale: string,
 ): { mark: DecimalMark; question?: Question } {
   const points = numbers.filter(({ mark }) => mark === '.').length;
@@ -21,7 +21,8 @@ export function guessDecimalMark(
   const open = numbers.find(({ mark, digits }) => !mark && /[.,]/.test(digits));
   if (!open) return { mark: byColumn };
 
-  const byCurrency = open.digits.includes('.') === decimalsOf(currency) >= 3 ? '.' : ',';
+  const isDecimal = decimalsOf(currencyOf(open)) >= 3;
+  const byCurrency = open.digits.includes('.') === isDecimal ? '.' : ',';
   const mark = points + commas > 0 ? byColumn : byCurrency;
   if (mark === byColumn && (points === 0 || commas === 0)) return { mark };
   const reading = decimalOf({ ...open, sign: 0 }, mark);

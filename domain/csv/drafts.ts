@@ -6,7 +6,7 @@ import { looksLikeNumber } from './numberCell';
 import type { SkippedRow } from './preview';
 import { cellProblem, isProblem, type SkipReason } from './problems';
 import type { Row } from './records';
-import { cellOf, MONEY_ROLES, type Sheet } from './sheet';
+import { cellOf, MONEY_ROLES, type Roles, type Sheet } from './sheet';
 import { mentioning, oneOf, plainWords } from './words';
 
 /** A row with a date and an amount, before its layout says what it means. */
@@ -25,15 +25,20 @@ const TOTAL = mentioning(
   '(sub)?totals?, totale, balance, summe, gesamt[a-z]*, [a-z]*saldo, solde, kontostand',
 );
 
+const WHOLE_NUMBER = /^\D*(\d+|\d{1,3}(\.\d{3})+)$/;
+const TEXT_ROLES: Roles = ['category', 'payee', 'note'];
+
 /** An unquoted comma has cut an amount in two, or pushed another number into its place. */
-const isAmountBroken = ({ roles }: Sheet, { cells }: Row) =>
-  roles.some(
-    (role, index) =>
-      role &&
-      MONEY_ROLES.includes(role) &&
-      /^\D*(\d+|\d{1,3}(\.\d{3})+)$/.test(cells[index] ?? '') &&
-      looksLikeNumber(cells[index + 1] ?? ''),
-  );
+const isAmountBroken = ({ roles, separator }: Sheet, { cells }: Row, width: number) =>
+  roles.some((role, index) => {
+    if (!role || !MONEY_ROLES.includes(role) || !WHOLE_NUMBER.test(cells[index] ?? ''))
+      return false;
+    const next = cells[index + 1] ?? '';
+    if (cells.length > width) return looksLikeNumber(next);
+    return (
+      separator === ',' && TEXT_ROLES.includes(roles[index + 1] ?? null) && /^\d\d$/.test(next)
+    );
+  });
 
 /** `verbatim` text is a person's own. Banks pad theirs with spaces and repeat it across columns. */
 function textOf(sheet: Sheet, { cells }: Row, width: number, verbatim: boolean): EntryText {
@@ -60,12 +65,13 @@ export function readDrafts(
   const width = sheet.header.map(Boolean).lastIndexOf(true) + 1 || sheet.header.length;
 
   function draftOf(row: Row, money: Money | SkipReason): Draft | SkipReason {
-    if (row.cells.length > width && isAmountBroken(sheet, row)) return { code: 'extraCells' };
+    if (isAmountBroken(sheet, row, width)) return { code: 'extraCells' };
 
     const written = cellOf(sheet, row, 'date');
     const date = dates.dayOf(written);
     const lacksParts = !/\d/.test(written) || (isProblem(money) && money.code === 'amountMissing');
     if (lacksParts && TOTAL.test(plainWords(row.cells.join(' ')))) return { code: 'summary' };
+    if (!date && isProblem(money)) return { code: 'notAnEntry' };
     if (!date) return written ? cellProblem('dateUnreadable', written) : { code: 'dateMissing' };
     if (isProblem(money)) return money;
 

@@ -1,9 +1,8 @@
+import type { SettlementFields } from '../household/balance';
 import type { Entry } from '../ledger/entry';
-import { monthOf } from '../values/day';
 import { groupBy } from '../values/lists';
 import { fold } from '../values/text';
 import { cleanText } from './cellText';
-import type { SettlementRow } from './preview';
 
 type Content = Pick<Entry, 'date' | 'amount' | 'currency' | 'payee' | 'note'>;
 
@@ -39,11 +38,9 @@ export function newEntries<Row extends Content>(
   return unmatched(rest.rows, withoutNotes, contentKey).rows;
 }
 
-/** Settlements belong to a month, so the day is not compared. Pass only those that still stand. */
-export const newSettlements = <Row extends SettlementRow>(
+/** The same for settlements: `rows` in the household's currency, against those not undone. */
+export const newSettlements = <Row extends SettlementFields>(
   rows: readonly Row[],
-  standing: readonly SettlementRow[],
+  standing: readonly SettlementFields[],
 ): Row[] =>
-  unmatched(rows, standing, ({ date, from, amount, currency }) =>
-    [monthOf(date), from, amount, currency].join(),
-  ).rows;
+  unmatched(rows, standing, ({ month, from, amount }) => [month, from, amount].join()).rows;

@@ -1,22 +1,23 @@
 import Big from 'big.js';
 import Papa from 'papaparse';
+import type { SettlementFields } from '../household/balance';
 import { partFor, WHOLE_SHARE, type Seat } from '../household/split';
 import type { EntryFields } from '../ledger/entry';
 import { convert } from '../values/conversion';
+import { dayInMonth } from '../values/day';
 import { negate, toDecimal } from '../values/money';
 import { compareText } from '../values/text';
 import { toCell } from './cellText';
 import { kindBySign } from './kinds';
 import { EXTRA_COLUMNS, OWN_COLUMNS, shareHolder } from './ownLayout';
 import { JOINT, payerNames } from './people';
-import type { SettlementRow } from './preview';
 
 export interface LedgerExport {
   currency: string;
   /** The live ones. */
   entries: readonly EntryFields[];
   categoryName: (categoryId: string) => string;
-  household?: { names: Record<Seat, string>; settlements: readonly SettlementRow[] };
+  household?: { names: Record<Seat, string>; settlements: readonly SettlementFields[] };
 }
 
 type Column = (typeof OWN_COLUMNS | typeof EXTRA_COLUMNS)[number];
@@ -60,9 +61,9 @@ export function exportCsv({ currency, entries, categoryName, household }: Ledger
       share: shareCell(entry),
     })),
     ...settlements.map((settlement) => ({
-      date: settlement.date,
-      amount: toDecimal(negate(settlement.amount), settlement.currency),
-      currency: settlement.currency,
+      date: dayInMonth(settlement.month, 31),
+      amount: toDecimal(negate(settlement.amount), currency),
+      currency,
       kind: 'settlement',
       payer: payers && toCell(payers[settlement.from]),
     })),

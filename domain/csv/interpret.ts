@@ -1,6 +1,7 @@
 import { signedAmount } from '../ledger/entry';
 import { currencyOfLocale } from '../reading/currencySigns';
 import type { DateOrder } from '../reading/dates';
+import { monthOf } from '../values/day';
 import { negate } from '../values/money';
 import { readAmounts, type AmountColumn } from './amounts';
 import { guessColumns } from './columns';
@@ -9,7 +10,6 @@ import { columnsQuestion, cutTextQuestion, secondTableQuestion } from './doubts'
 import { readDrafts, type Draft } from './drafts';
 import { findGroup } from './groupColumns';
 import { groupLayout } from './groupLayout';
-import { guessSigns } from './kinds';
 import { statementLayout, type Layout, type SeatOf } from './layout';
 import { ownLayout, ownRoles } from './ownLayout';
 import { seatPeople } from './people';
@@ -17,6 +17,7 @@ import type { Choices, Destination, Preview } from './preview';
 import { isProblem, type Question } from './problems';
 import { looksLikeEntry } from './records';
 import { columnOf } from './sheet';
+import { guessSigns } from './signs';
 import type { Table } from './table';
 
 /** A file from abroad writes dates as its own country does: month first only where dollars are. */
@@ -43,7 +44,8 @@ function applyLayout(drafts: readonly Draft[], layout: Layout, seatOf?: SeatOf) 
     const meaning = layout.meaningOf(draft, seatOf);
     if (isProblem(meaning)) result.skipped.push({ line, reason: meaning });
     else if (meaning.kind === 'settlement') {
-      result.settlements.push({ line, date, from: meaning.from, amount: meaning.amount, currency });
+      const { from, amount } = meaning;
+      result.settlements.push({ line, date, month: monthOf(date), from, amount, currency });
     } else {
       const { kind, rate = null, paidBy = null, split = null } = meaning;
       const amount =
@@ -74,15 +76,16 @@ export function interpret(table: Table, destination: Destination, choices: Choic
   const sheet = { ...table, roles: choices.roles ?? own ?? group?.roles ?? guessed.roles };
 
   const money = readAmounts(sheet, destination, choices, !!group);
-  const dates = readDateColumn(columnOf(sheet, 'date'), {
+  const clues = {
     locale: destination.locale,
     hint: dateHint(money, destination),
-    chosen: choices.dateOrder,
-  });
+    rewritten: !!own,
+  };
+  const dates = readDateColumn(columnOf(sheet, 'date'), clues, choices.dateOrder);
   const written = readDrafts(sheet, dates, money, !!own);
 
   const ownSigns = own && (own.includes('kind') || written.drafts.some(({ amount }) => amount < 0));
-  const signs = money.signsStated || ownSigns ? null : guessSigns(written.drafts, table.header);
+  const signs = money.signsStated || ownSigns ? null : guessSigns(written.drafts, sheet);
   const flipSigns = choices.flipSigns ?? signs?.flip ?? false;
   const drafts = flipSigns
     ? written.drafts.map((draft) => ({ ...draft, amount: negate(draft.amount) }))

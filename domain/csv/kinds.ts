@@ -8,21 +8,21 @@ const TRANSFER_CATEGORY = oneOf(`(account |internal )?transfers?( in| out)?, cre
   balance (adjustments?|correction), starting balances?, umbuchung, virements? internes?, traspaso`);
 const TRANSFER_WORDING =
   /^(transfer ?: |(to|from|initial balance) '.*'$|(starting|opening|initial|beginning) balance)/i;
-const CARD_PAYMENT = mentioning(
+export const CARD_PAYMENT = mentioning(
   'payment thank ?you, payment received thank ?you, autopay, paiement merci',
 );
-const REFUND =
+export const REFUND =
   mentioning(`refund(ed)?, return, reversal, chargeback, (rück)?erstattung, retoure, storno,
   remboursement, reembolso, devolucion, estorno, rimborso, terugbetaling`);
-const INCOME =
+export const INCOME =
   mentioning(`income, inflow, salary, payroll, paycheck, wages?, interest, dividends?, pension,
   deposit, tax refund, gehalt, lohn, zinsen, gutschrift, salaire, interets, nomina, salario, stipendio, salaris`);
 const NO_CATEGORY = oneOf(
   'other, general, misc(ellaneous)?, uncategori[sz]ed, none, sonstiges, autres?, divers',
 );
-const CARD_COLUMN = mentioning('card, cardholder, cardmember');
 
-const wordsOf = ({ category, payee, note }: Draft) => plainWords(`${category} ${payee} ${note}`);
+export const wordsOf = ({ category, payee, note }: Draft) =>
+  plainWords(`${category} ${payee} ${note}`);
 
 export const kindBySign = (amount: Amount): EntryKind => (amount < 0 ? 'expense' : 'income');
 
@@ -59,28 +59,5 @@ export function kindGuesser(drafts: readonly Draft[]): (draft: Draft) => EntryKi
       isSpentOn('payee', payee) ||
       (isSpentOn('category', category) && !NO_CATEGORY.test(categoryWords));
     return givenBack ? 'refund' : 'income';
-  };
-}
-
-/**
- * Card statements and hand-kept lists write purchases as positive numbers, and nothing in them
- * says so. People spend more often than they earn, so mostly positive rows raise the doubt.
- */
-export function guessSigns(drafts: readonly Draft[], header: readonly string[]) {
-  const negatives = drafts.filter(({ amount }) => amount < 0);
-  const positives = drafts.length - negatives.length;
-  const unexplained = drafts.filter(
-    (draft) => draft.amount > 0 && !INCOME.test(wordsOf(draft)),
-  ).length;
-
-  const paysOffCard = (draft: Draft) =>
-    CARD_PAYMENT.test(wordsOf(draft)) || REFUND.test(wordsOf(draft));
-  const onlyPayoffs = negatives.length > 0 && negatives.every(paysOffCard);
-  const namesCard = header.some((name) => CARD_COLUMN.test(plainWords(name)));
-  const likeCard =
-    unexplained > 0 && (onlyPayoffs || (namesCard && unexplained > negatives.length));
-  return {
-    flip: likeCard && unexplained === positives,
-    sure: !likeCard && unexplained <= negatives.length * 2,
   };
 }

@@ -33,7 +33,7 @@ const simplified = (text: string) =>
     .replace(/\u066c/g, '');
 
 /** A short sign in another script, or a currency symbol, that stands for the ledger's currency. */
-export const isLocalSign = (unit: string): boolean =>
+const isLocalSign = (unit: string): boolean =>
   /^[\u0400-\u0e7f\u20a0-\u20cf][\u0400-\u0e7f.]{0,4}$/.test(unit);
 
 export function readNumberCell(cell: string): NumberCell | null {

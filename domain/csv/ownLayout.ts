@@ -21,9 +21,11 @@ export function ownRoles(header: readonly string[], guessed: Roles): Roles | nul
   const names = header.map(plainWords);
   if (!OWN_COLUMNS.every((column) => names.includes(column))) return null;
   const columns = [...OWN_COLUMNS, ...EXTRA_COLUMNS];
-  return names.map(
-    (name, index) => columns.find((column) => column === name) ?? guessed[index] ?? null,
-  );
+  return names.map((name, index) => {
+    const role = guessed[index] ?? null;
+    const taken = OWN_COLUMNS.some((column) => column === role);
+    return columns.find((column) => column === name) ?? (taken ? null : role);
+  });
 }
 
 /** The share column holds the payer's own part, and seat A's of what was paid jointly. */

@@ -1,3 +1,4 @@
+import type { SettlementFields } from '../household/balance';
 import type { Seat } from '../household/split';
 import type { EntryFields } from '../ledger/entry';
 import type { DateOrder } from '../reading/dates';
@@ -39,12 +40,10 @@ export interface ImportedEntry extends Pick<
   rate: string | null;
 }
 
-/** A payment from one partner to the other, which counts for the month of its date. */
-export interface SettlementRow {
+/** Its amount is in `currency`, which may have to be converted at the rate of `date`. */
+export interface ImportedSettlement extends SettlementFields {
+  line: number;
   date: Day;
-  from: Seat;
-  /** More than zero. */
-  amount: Amount;
   currency: string;
 }
 
@@ -56,7 +55,7 @@ export interface SkippedRow {
 /** What an import would add, and the choices, made or guessed, that gave it. */
 export interface Preview {
   entries: ImportedEntry[];
-  settlements: (SettlementRow & { line: number })[];
+  settlements: ImportedSettlement[];
   skipped: SkippedRow[];
   questions: Question[];
   roles: Roles;

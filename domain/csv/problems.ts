@@ -10,7 +10,7 @@ export type Refusal =
 /** Why one row is left out. */
 export type SkipReason =
   | { code: 'dateMissing' | 'amountMissing' | 'amountZero' | 'extraCells' }
-  | { code: 'aboveHeader' | 'summary' | 'repayment' | 'sharesUnreadable' }
+  | { code: 'aboveHeader' | 'notAnEntry' | 'summary' | 'repayment' | 'sharesUnreadable' }
   | { code: CellProblem; value: string };
 
 type CellProblem =

@@ -9,10 +9,9 @@ export interface Row {
   cells: string[];
 }
 
-// With a space first, since a quote after that space would otherwise be read as text.
-const SEPARATORS = [', ', '; ', ',', ';', '\t', '|'];
+const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 32_000;
-const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*(?=\n)/i;
+const SEPARATOR_LINE = /^"?sep=([,;\t|:~])"?[,;\t]*(?=\n)/i;
 const KEPT_AS_TEXT = /^="(.*)"$/;
 
 export const looksLikeEntry = (cells: readonly string[]): boolean => {
@@ -20,11 +19,21 @@ export const looksLikeEntry = (cells: readonly string[]): boolean => {
   return date >= 0 && cells.some((cell, index) => index !== date && looksLikeNumber(cell));
 };
 
+/** Drops spaces before an opening quote, which would otherwise be read as part of the text. */
+function withQuotesFirst(text: string, separator: string): string {
+  const quoted = `(^|[${separator}]) *("[^"]*(?:""[^"]*)*")(?= *(?:[${separator}]|$))`;
+  return text.includes(' "') ? text.replace(new RegExp(quoted, 'gm'), '$1$2') : text;
+}
+
 /** The one that sets dates and amounts apart in most rows, then gives most rows one width. */
 function guessSeparator(text: string): string {
   const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
   const trials = SEPARATORS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(sample, { delimiter, newline: '\n', preview: 100 });
+    const { data } = Papa.parse<string[]>(withQuotesFirst(sample, delimiter), {
+      delimiter,
+      newline: '\n',
+      preview: 100,
+    });
     const split = data.filter((cells) => cells.length > 1);
     const byWidth = [...groupBy(split, (cells) => cells.length).values()];
     const even = Math.max(0, ...byWidth.map((rows) => rows.length));
@@ -42,8 +51,8 @@ function tidy(written: string[]): string[] {
 /** The rows that hold anything. Reading stops once there are more than `limit`. */
 export function splitRecords(written: string, limit: number): { rows: Row[]; separator: string } {
   const lines = written.replace(/\r\n?/g, '\n');
-  const text = lines.replace(SEPARATOR_LINE, '');
-  const separator = SEPARATOR_LINE.exec(lines)?.[1] ?? guessSeparator(text);
+  const separator = SEPARATOR_LINE.exec(lines)?.[1] ?? guessSeparator(lines);
+  const text = withQuotesFirst(lines.replace(SEPARATOR_LINE, ''), separator);
   const format = { delimiter: separator, newline: '\n' } as const;
   const rows: Row[] = [];
   const add = (line: number, record: string[] = []) => {

@@ -9,9 +9,10 @@ export const csv = {
   },
   skipped: {
     aboveHeader: 'It stands above the column names.',
+    notAnEntry: 'It has no date or amount that can be read.',
     summary: 'It’s a total or a balance, not an entry.',
     repayment: 'It’s a repayment between people, not spending.',
-    extraCells: 'It has more cells than there are columns, so its amount is unclear.',
+    extraCells: 'A stray separator seems to have split or moved its amount.',
     dateMissing: 'It has no date.',
     dateUnreadable: '“{{value}}” isn’t a date.',
     amountMissing: 'It has no amount.',
