@@ -51,7 +51,15 @@ const MISSING_FROM_HERMES = [
 ].map((missing) => ({ ...missing, message: 'Hermes does not have it.' }));
 
 module.exports = defineConfig([
-  globalIgnores(['.cache', '**/.expo', 'android', 'ios', 'functions/lib', 'test-results']),
+  globalIgnores([
+    '.cache',
+    '**/.expo',
+    'android',
+    'ios',
+    'functions/lib',
+    'dev/public',
+    'test-results',
+  ]),
   expo,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },

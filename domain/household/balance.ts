@@ -23,7 +23,7 @@ export interface SharedTotals {
   share: Record<Seat, Amount>;
 }
 
-type SharedCost = Pick<EntryFields, 'kind' | 'amount' | 'amountHome' | 'paidBy' | 'split'>;
+export type SharedCost = Pick<EntryFields, 'kind' | 'amount' | 'amountHome' | 'paidBy' | 'split'>;
 
 /** Rounds once, and rounds the debt and not a share, so that neither seat is favoured. */
 export function sharedTotalsOf(entries: readonly SharedCost[]): SharedTotals {

@@ -117,6 +117,7 @@ test.each([
   ['3.260', 'Total KWD 3.260', 3.26],
   ['1.255', 'Total KWD 1.255', 1.255],
   ['full-width digits', '合計 ￥４，８００', 4800],
+  ['Arabic digits', 'المجموع ٢٣٫٤٠', 23.4],
 ])('reads a total of %s', (_, receipt, total) => {
   expect(Number(read(receipt).total)).toBe(total);
 });

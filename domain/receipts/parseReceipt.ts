@@ -2,6 +2,7 @@ import { currencyOfLocale } from '../reading/currencySigns';
 import { dateOrderOf } from '../reading/dates';
 import { decimalsOf } from '../values/currency';
 import type { Day } from '../values/day';
+import { withLatinDigits } from '../values/typedAmount';
 import { toDecimalText } from './amounts';
 import { toBill } from './bill';
 import { findCurrency } from './currency';
@@ -33,7 +34,7 @@ function usableLines(lines: readonly TextLine[]): TextLine[] {
   return sorted
     .map((line) => ({
       ...line,
-      text: line.text.slice(0, MAX_LINE_LENGTH).normalize('NFKC').trim(),
+      text: withLatinDigits(line.text.slice(0, MAX_LINE_LENGTH)).trim(),
     }))
     .filter((line) => line.text);
 }

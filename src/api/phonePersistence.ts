@@ -1,4 +1,8 @@
-import { getReactNativePersistence } from 'firebase/auth';
+import {
+  getReactNativePersistence,
+  type Persistence,
+  type ReactNativeAsyncStorage,
+} from 'firebase/auth';
 
 // Firebase ships this function to React Native but leaves it out of its typings.
 declare module 'firebase/auth' {

@@ -37,6 +37,7 @@ export interface RecordState {
   summaries: Readonly<Record<string, Summaries>>;
   /** By place key. */
   coverage: Readonly<Record<string, Coverage>>;
+  local: Readonly<Record<string, unknown>>;
   offline: boolean;
   unsent: number;
   refused: readonly RefusedEdit[];
@@ -49,6 +50,7 @@ export const createRecordStore = () =>
     months: {},
     summaries: {},
     coverage: {},
+    local: {},
     offline: false,
     unsent: 0,
     refused: [],

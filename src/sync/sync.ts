@@ -21,6 +21,7 @@ import { toQueued, type Change } from './changes';
 import { Cursors } from './cursors';
 import { isHomeOf, shardsOf } from './filing';
 import { Followers } from './followers';
+import { LocalValues } from './localValues';
 import { Mirror } from './mirror';
 import { Outbox, type Queued } from './outbox';
 import { Sender } from './sender';
@@ -40,8 +41,7 @@ interface SyncOptions {
 export class Sync {
   readonly store = createRecordStore();
   readonly userId: string;
-  /** For what an account keeps on this device only. It goes at sign-out with the rest. */
-  readonly local: Shelf;
+  readonly local: LocalValues;
   private readonly files: ShardFiles;
   private readonly mirror: Mirror;
   private readonly outbox: Outbox;
@@ -55,7 +55,7 @@ export class Sync {
   private constructor(private readonly options: SyncOptions) {
     const { userId, storage, remote, now } = options;
     this.userId = userId;
-    this.local = new Shelf(storage, userId, 'local');
+    this.local = new LocalValues(new Shelf(storage, userId, 'local'), this.store);
     // A budget month that starts on payday reaches into the calendar month before.
     this.firstRecentMonth = addMonths(monthOf(dayAt(now())), -1);
     this.files = new ShardFiles(
@@ -218,7 +218,11 @@ export class Sync {
   private async readDevice() {
     const allKeys = await this.options.storage.keys();
     this.files.open(allKeys);
-    await Promise.all([this.mirror.cursors.open(), this.outbox.open(allKeys)]);
+    await Promise.all([
+      this.mirror.cursors.open(),
+      this.outbox.open(allKeys),
+      this.local.open(allKeys),
+    ]);
     // Without its cursor, nothing says whether a shard is whole or still ours to hold.
     await this.files.remove(
       this.files.keys().filter((key) => !this.mirror.cursors.get(shardFromKey(key))),

@@ -1,0 +1,16 @@
+import { Stack } from 'expo-router';
+import { Gate } from '@/src/components/shell/Gate';
+
+// A screen opened by a link still has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function AppLayout() {
+  return (
+    <Gate admits="ready">
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="entry" options={{ animation: 'slide_from_bottom' }} />
+      </Stack>
+    </Gate>
+  );
+}

@@ -1,0 +1,4 @@
+import { runScript } from './stack/processes';
+import { exportWeb } from './stack/web';
+
+runScript(exportWeb);

@@ -1,0 +1,18 @@
+import type { ServerServices } from '@/functions/src/createFunctions';
+import { smtpMailer } from '@/functions/src/signIn/mailer';
+import { HOST } from '../ports';
+import { ports } from '../stack/settings';
+
+export const devServices: ServerServices = {
+  now: () => Date.now(),
+  signIn: {
+    sendMail: smtpMailer(() => ({
+      url: `smtp://${HOST}:${ports.smtp}`,
+      from: 'Twopurse <hello@twopurse.example>',
+    })),
+    codeKey: () => 'local',
+    // Every local request comes from one address.
+    codesPerNetworkAnHour: 10_000,
+    secrets: [],
+  },
+};

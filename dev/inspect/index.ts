@@ -1,0 +1,19 @@
+import { inspectCsv } from './csv';
+import { inspectReceipts } from './receipts';
+
+const COMMANDS = new Map([
+  ['csv', inspectCsv],
+  ['receipts', inspectReceipts],
+]);
+
+async function inspect([name = '', ...args]: string[]) {
+  const command = COMMANDS.get(name);
+  if (!command)
+    throw new Error(`Usage: npm run -s inspect -- ${[...COMMANDS.keys()].join('|')} FILE`);
+  await command(args);
+}
+
+inspect(process.argv.slice(2)).catch(({ message }: Error) => {
+  console.error(message);
+  process.exitCode = 1;
+});

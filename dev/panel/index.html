@@ -1,0 +1,34 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Twopurse</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/panel.css" />
+    <script src="/panel.js" defer></script>
+  </head>
+  <body>
+    <div class="phone">
+      <iframe id="app" title="Twopurse" allow="camera; clipboard-write"></iframe>
+    </div>
+    <aside>
+      <h1>Twopurse</h1>
+      <section>
+        <h2>Demo couple</h2>
+        <p>Six months of history. Open a second browser profile to be the other half.</p>
+        <button data-user="maya">Sign in as Maya</button>
+        <button data-user="theo">Sign in as Theo</button>
+      </section>
+      <section>
+        <h2>Phone</h2>
+        <label><input id="airplane" type="checkbox" autocomplete="off" /> Airplane mode</label>
+      </section>
+      <section>
+        <h2>Inbox</h2>
+        <p>Sign in with any address, and its code arrives here.</p>
+        <ul id="inbox"></ul>
+      </section>
+    </aside>
+  </body>
+</html>

@@ -1,0 +1,5 @@
+import type { Services } from '@/src/services';
+import { connectivity } from './connectivity';
+import { storage } from './storage';
+
+export const standIns: Services = { storage, connectivity };

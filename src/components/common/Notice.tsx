@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+import type { Refusal } from '@/domain/server/refusal';
+import { RADIUS, TOUCH_SIZE } from '@/src/constants/theme';
+import { explain } from '@/src/hooks/common/feedback';
+import { useTheme } from '@/src/hooks/common/useTheme';
+import { Button, type ButtonProps } from './Button';
+import { Icon, type IconName } from './Icon';
+import { HStack } from './Stack';
+import { Text } from './Text';
+import { TONES, type Tone } from './tones';
+
+interface NoticeProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: ButtonProps;
+}
+
+/** A message that stays in place for as long as it is true. */
+export function Notice({
+  message,
+  tone = 'accent',
+  icon = 'information-circle',
+  action,
+}: NoticeProps) {
+  const { colors } = useTheme();
+  const { ink, fill } = TONES[tone];
+  return (
+    <HStack
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: colors[fill] }]}
+    >
+      <Icon name={icon} size={18} color={ink} />
+      <Text variant="secondary" grow style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button variant="link" small {...action} />}
+    </HStack>
+  );
+}
+
+/** Why an action was refused, or nothing. */
+export function RefusalNotice({ refusal }: { refusal: Refusal | null }) {
+  if (!refusal) return null;
+  return (
+    <Notice
+      tone="danger"
+      icon={refusal.reason === 'offline' ? 'cloud-offline' : 'alert-circle'}
+      message={explain(refusal)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: TOUCH_SIZE,
+    alignSelf: 'stretch',
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.control,
+  },
+  message: { paddingVertical: 10 },
+});

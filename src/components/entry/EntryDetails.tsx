@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { otherCategoryId } from '@/domain/ledger/category';
+import { MAX_NOTE_LENGTH, MAX_PAYEE_LENGTH, signedAmount, type Entry } from '@/domain/ledger/entry';
+import { unconverted } from '@/domain/values/conversion';
+import { readTypedAmount } from '@/domain/values/typedAmount';
+import { useDayName } from '@/src/hooks/common/useFormat';
+import { problemText } from '@/src/hooks/common/useSchemaForm';
+import type { EntryForm } from '@/src/hooks/entry/useEntryForm';
+import { Button, Card, DateSheet, Divider, HStack, Icon, Input } from '../common';
+import { SharingFields } from '../household/SharingFields';
+import { PayeeSuggestions } from './PayeeSuggestions';
+
+export function EntryDetails({
+  form: { draft, errors, ledger, couple, change },
+}: {
+  form: EntryForm;
+}) {
+  const { t } = useTranslation();
+  const date = useDayName()(draft.date);
+  const [pickingDate, setPickingDate] = useState(false);
+  const [suggesting, setSuggesting] = useState(false);
+  const size = readTypedAmount(draft.amount, ledger.currency).amount ?? 0;
+
+  function repeat({ payee, categoryId }: Entry) {
+    setSuggesting(false);
+    change(draft.categoryId === otherCategoryId(ledger.id) ? { payee, categoryId } : { payee });
+  }
+
+  return (
+    <Card gap={0} style={styles.card}>
+      <HStack>
+        <Icon name="storefront-outline" size={18} color="quiet" />
+        <Input
+          aria-label={t('entry.payee')}
+          placeholder={t('entry.payee')}
+          value={draft.payee}
+          maxLength={MAX_PAYEE_LENGTH}
+          autoCapitalize="words"
+          onFocus={() => setSuggesting(true)}
+          onChangeText={(payee) => change({ payee })}
+        />
+        <Button
+          label={date}
+          aria-label={t('entry.chosenDate', { date })}
+          icon="calendar-clear-outline"
+          variant="link"
+          small
+          onPress={() => setPickingDate(true)}
+        />
+      </HStack>
+      {suggesting && <PayeeSuggestions ledger={ledger} typed={draft.payee} onChoose={repeat} />}
+      <Divider />
+      <HStack>
+        <Icon name="create-outline" size={18} color="quiet" />
+        <Input
+          aria-label={t('entry.note')}
+          placeholder={t('entry.addNote')}
+          value={draft.note}
+          maxLength={MAX_NOTE_LENGTH}
+          multiline={draft.note.includes('\n')}
+          onChangeText={(note) => change({ note })}
+        />
+      </HStack>
+      {couple && draft.paidBy && draft.split && (
+        <>
+          <Divider />
+          <SharingFields
+            couple={couple}
+            kind={draft.kind}
+            money={unconverted(signedAmount(draft.kind, size), ledger.currency)}
+            paidBy={draft.paidBy}
+            split={draft.split}
+            error={problemText(errors.split)}
+            onChange={change}
+          />
+        </>
+      )}
+      {pickingDate && (
+        <DateSheet
+          title={t('entry.date')}
+          value={draft.date}
+          onChange={(day) => change({ date: day })}
+          onClose={() => setPickingDate(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: 0 } });

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { decimalsOf } from '@/domain/values/currency';
+import { KEYS, pressKey } from '@/domain/values/keypad';
+import { chunk } from '@/domain/values/lists';
+import { RADIUS } from '@/src/constants/theme';
+import { haptics } from '@/src/hooks/common/haptics';
+import { useFormat } from '@/src/hooks/common/useFormat';
+import { themedStyles } from '@/src/hooks/common/useTheme';
+import { HStack, Icon, Text, Touchable, VStack } from '../common';
+
+const SHORT_SCREEN = 800;
+
+interface KeypadProps {
+  text: string;
+  currency: string;
+  onChange(text: string): void;
+}
+
+export function Keypad({ text, currency, onChange }: KeypadProps) {
+  const { t } = useTranslation();
+  const [styles, { decimalMark }] = [useStyles(), useFormat()];
+  const gap = useWindowDimensions().height < SHORT_SCREEN ? 4 : 8;
+  const labels: Record<string, string> = {
+    '.': t('entry.decimalMark'),
+    back: t('entry.backspace'),
+  };
+
+  return (
+    <VStack gap={gap}>
+      {chunk(KEYS, 3).map((row) => (
+        <HStack key={row[0]} gap={gap}>
+          {row.map((key) => (
+            <Touchable
+              key={key}
+              aria-label={labels[key]}
+              disabled={key === '.' && decimalsOf(currency) === 0}
+              onPress={() => {
+                haptics.tick();
+                onChange(pressKey(text, key, currency));
+              }}
+              onLongPress={key === 'back' ? () => onChange('') : undefined}
+              style={styles.key}
+              pressedStyle={styles.pressed}
+            >
+              {key === 'back' ? (
+                <Icon name="backspace-outline" size={24} />
+              ) : (
+                <Text variant="title" weight="medium">
+                  {key === '.' ? decimalMark : key}
+                </Text>
+              )}
+            </Touchable>
+          ))}
+        </HStack>
+      ))}
+    </VStack>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.inset,
+  },
+  pressed: { backgroundColor: colors.tintBorder, transform: [{ scale: 0.96 }] },
+}));

@@ -1,0 +1,133 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Ledger } from '@/domain/ledger/ledger';
+import { LEDGER_FILLS } from '@/src/constants/colors';
+import { RADIUS } from '@/src/constants/theme';
+import { useMonthlyBudget } from '@/src/hooks/budgets/useMonthlyBudget';
+import { useFormat } from '@/src/hooks/common/useFormat';
+import { themedStyles, useTheme } from '@/src/hooks/common/useTheme';
+import { useCouple } from '@/src/hooks/household/useCouple';
+import { ledgerName } from '@/src/hooks/ledger/useLedgers';
+import { Badge, HStack, Icon, Money, ProgressBar, Text, Touchable, VStack } from '../common';
+import { LEDGER_LOOKS } from '../ledger/ledgerLooks';
+
+export const CARD_HEIGHT = 152;
+
+interface LedgerCardProps {
+  ledger: Ledger;
+  width: number;
+  chosen: boolean;
+  onPress(): void;
+}
+
+export function LedgerCard({ ledger, width, chosen, onPress }: LedgerCardProps) {
+  const { t } = useTranslation();
+  const [styles, format, { colors }] = [useStyles(), useFormat(), useTheme()];
+  const couple = useCouple(ledger.id);
+  const { spent, limit, monthName, daysToGo } = useMonthlyBudget(ledger);
+  const { currency } = ledger;
+  const name = ledgerName(ledger);
+
+  return (
+    <Touchable
+      testID={chosen ? 'ledger-card' : undefined}
+      aria-label={chosen ? undefined : t('home.switchTo', { ledger: name })}
+      onPress={onPress}
+      pressedStyle={styles.pressed}
+      style={[
+        styles.card,
+        !chosen && styles.aside,
+        { width, backgroundColor: LEDGER_FILLS[ledger.kind] },
+      ]}
+    >
+      <View style={[styles.ring, styles.upperRing]} />
+      <View style={[styles.ring, styles.lowerRing]} />
+      <HStack>
+        <Icon name={LEDGER_LOOKS[ledger.kind].icon} size={18} color="onFill" />
+        <Text weight="semibold" color="onFill" numberOfLines={1} grow style={styles.name}>
+          {name}
+        </Text>
+        <Badge
+          tone="onFill"
+          icon={couple ? 'people' : 'lock-closed'}
+          label={couple ? t('home.with', { name: couple.partner.name }) : t('common.onlyYou')}
+        />
+      </HStack>
+      <HStack align="flex-end">
+        <VStack grow>
+          <Text variant="caption" color="onFill">
+            {ledger.monthStartDay === 1
+              ? t('home.spentIn', { month: monthName })
+              : t('home.spentDuring', { range: monthName })}
+          </Text>
+          <Money
+            amount={spent}
+            currency={currency}
+            color="onFill"
+            smallDecimals
+            fits={width / (limit ? 35 : 22)}
+          />
+        </VStack>
+        {limit !== null && (
+          <VStack align="flex-end">
+            <Text variant="caption" color="onFill">
+              {t(spent > limit ? 'home.over' : 'home.remaining')}
+            </Text>
+            <Money
+              amount={Math.abs(limit - spent)}
+              currency={currency}
+              variant="question"
+              color="onFill"
+              fits={width / 38}
+            />
+          </VStack>
+        )}
+      </HStack>
+      <ProgressBar
+        fraction={limit ? spent / limit : 0}
+        height={6}
+        tint={colors.onFill}
+        track={colors.fillTrack}
+      />
+      <HStack justify="space-between">
+        <Text variant="caption" weight={limit ? 'regular' : 'semibold'} color="onFill">
+          {limit
+            ? t('home.usedOf', {
+                percent: format.percent(spent / limit),
+                limit: format.money(limit, currency, { trim: true }),
+              })
+            : t('home.setBudget')}
+        </Text>
+        <Text variant="caption" color="onFill">
+          {t('home.daysToGo', { count: daysToGo })}
+        </Text>
+      </HStack>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: {
+    minHeight: CARD_HEIGHT,
+    justifyContent: 'space-between',
+    gap: 6,
+    paddingHorizontal: 20,
+    paddingVertical: 14,
+    borderRadius: RADIUS.feature,
+    overflow: 'hidden',
+  },
+  aside: { transform: [{ scaleY: 0.86 }] },
+  pressed: { opacity: 0.85 },
+  name: { minWidth: 84 },
+  ring: {
+    position: 'absolute',
+    width: 132,
+    height: 132,
+    borderRadius: RADIUS.round,
+    borderWidth: 18,
+    borderColor: colors.fillShade,
+    opacity: 0.55,
+  },
+  upperRing: { top: -34, right: 22 },
+  lowerRing: { top: 16, right: -36 },
+}));

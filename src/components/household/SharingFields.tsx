@@ -1,0 +1,116 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { EQUAL_SPLIT, type Payer, type Split } from '@/domain/household/split';
+import { isSpending, type EntryKind } from '@/domain/ledger/entry';
+import type { Converted } from '@/domain/values/conversion';
+import type { Couple } from '@/src/hooks/household/useCouple';
+import { useSplitWords } from '@/src/hooks/household/useSplitWords';
+import { Avatar, FieldError, HStack, Segmented, Text, VStack } from '../common';
+import { CustomSplitSheet } from './CustomSplitSheet';
+
+const Field = ({ label, children }: { label: string; children: ReactNode }) => (
+  <HStack>
+    <Text aria-hidden variant="secondary" color="quiet" style={styles.label}>
+      {label}
+    </Text>
+    <VStack grow>{children}</VStack>
+  </HStack>
+);
+
+interface SharingFieldsProps {
+  couple: Couple;
+  kind: EntryKind;
+  /** Signed, and zero while no amount has been typed. */
+  money: Pick<Converted, 'amount' | 'amountHome' | 'currency'>;
+  paidBy: Payer;
+  split: Split;
+  error?: string;
+  onChange(changes: { paidBy?: Payer; split?: Split }): void;
+}
+
+/** Who paid for something shared, and how it is split. */
+export function SharingFields({
+  couple,
+  kind,
+  money,
+  paidBy,
+  split,
+  error,
+  onChange,
+}: SharingFieldsProps) {
+  const { t } = useTranslation();
+  const words = useSplitWords();
+  const [customizing, setCustomizing] = useState(false);
+  const { me, partner } = couple;
+  const payerLabel = t(
+    kind === 'refund' || kind === 'income'
+      ? 'household.split.receivedBy'
+      : 'household.split.paidBy',
+  );
+  const custom = [split, couple.defaultSplit].find(
+    ({ mode }) => mode === 'percent' || mode === 'exact',
+  );
+  const customLabel = !custom
+    ? t('household.split.custom')
+    : custom.mode === 'exact'
+      ? t('household.split.modes.exact')
+      : words.ratio(couple, custom);
+
+  function chooseSplit(choice: 'equal' | 'custom') {
+    if (choice === 'equal') onChange({ split: EQUAL_SPLIT });
+    else if (custom && custom !== split) onChange({ split: custom });
+    else setCustomizing(true);
+  }
+
+  return (
+    <VStack gap={8} style={styles.fields}>
+      <Field label={payerLabel}>
+        <Segmented<Payer>
+          label={payerLabel}
+          options={[
+            { value: me.seat, label: t('common.you'), leading: <Avatar {...me} size={20} /> },
+            {
+              value: partner.seat,
+              label: partner.name,
+              leading: <Avatar {...partner} size={20} />,
+            },
+            { value: 'joint', label: t('household.split.joint') },
+          ]}
+          value={paidBy}
+          onChange={(payer) => onChange({ paidBy: payer })}
+        />
+      </Field>
+      {isSpending(kind) && paidBy !== 'joint' && (
+        <Field label={t('household.split.title')}>
+          <Segmented
+            label={t('household.split.title')}
+            options={[
+              { value: 'equal', label: t('household.split.modes.equal') },
+              { value: 'custom', label: customLabel },
+            ]}
+            value={split === custom ? 'custom' : 'equal'}
+            onChange={chooseSplit}
+          />
+        </Field>
+      )}
+      <FieldError message={error} />
+      {isSpending(kind) && !error && (
+        <Text testID="shares" variant="caption" weight="medium" color="quiet" align="center">
+          {words.shares(couple, { ...money, kind, paidBy, split })}
+        </Text>
+      )}
+      {customizing && (
+        <CustomSplitSheet
+          couple={couple}
+          money={money}
+          split={split}
+          onChange={(next) => onChange({ split: next })}
+          onClose={() => setCustomizing(false)}
+        />
+      )}
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { paddingVertical: 8 }, label: { width: 56 } });

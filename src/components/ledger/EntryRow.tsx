@@ -1,0 +1,48 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Entry, EntryKind } from '@/domain/ledger/entry';
+import type { Ledger } from '@/domain/ledger/ledger';
+import type { ColorName } from '@/src/constants/colors';
+import { useDayName } from '@/src/hooks/common/useFormat';
+import { useEntryWords } from '@/src/hooks/ledger/useEntryWords';
+import { Row } from '../common';
+import { CategoryTile } from './CategoryTile';
+
+export const AMOUNT_COLORS: Record<EntryKind, ColorName> = {
+  expense: 'text',
+  refund: 'positive',
+  income: 'positive',
+  transfer: 'quiet',
+};
+
+export interface EntryRowProps {
+  ledger: Ledger;
+  entry: Entry;
+  /** For a list that is not grouped by day. */
+  dated?: boolean;
+  onOpen(entryId: string): void;
+}
+
+export const EntryRow = memo(function EntryRow({ ledger, entry, dated, onOpen }: EntryRowProps) {
+  const { t } = useTranslation();
+  const dayName = useDayName();
+  const { category, title, amount, payment } = useEntryWords(ledger, entry);
+  const details = [
+    entry.kind !== 'expense' && t(`entry.kinds.${entry.kind}`),
+    entry.payee && category?.name,
+    payment ?? (dated ? dayName(entry.date) : entry.note),
+  ];
+
+  return (
+    <Row
+      testID="entry-row"
+      oneLine
+      leading={<CategoryTile category={category} />}
+      title={title}
+      subtitle={details.filter(Boolean).join(' · ')}
+      value={amount}
+      valueColor={AMOUNT_COLORS[entry.kind]}
+      onPress={() => onOpen(entry.id)}
+    />
+  );
+});

@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Ledger } from '@/domain/ledger/ledger';
+import type { Month } from '@/domain/values/day';
+import { GUTTER } from '@/src/constants/theme';
+import { useCategories } from '@/src/hooks/ledger/useCategories';
+import { useFilteredEntries } from '@/src/hooks/ledger/useFilteredEntries';
+import { useBudgetMonth } from '@/src/hooks/ledger/useTotals';
+import {
+  Arriving,
+  Chip,
+  ChipRow,
+  EmptyState,
+  Notice,
+  SearchField,
+  Skeleton,
+  VStack,
+} from '../common';
+import { CategoryChips } from './CategoryChips';
+import { EntryList } from './EntryList';
+import { MonthSheet } from './MonthSheet';
+import { SearchTotal } from './SearchTotal';
+
+/** A ledger's entries under its search and filters. A search looks in every month. */
+export function LedgerBrowser({ ledger, firstMonth }: { ledger: Ledger; firstMonth?: Month }) {
+  const { t } = useTranslation();
+  const categories = useCategories(ledger);
+  const [query, setQuery] = useState('');
+  const [chosenMonth, setMonth] = useState(firstMonth);
+  const [chosenCategoryId, setCategoryId] = useState<string | null>(null);
+  const [pickingMonth, setPickingMonth] = useState(false);
+
+  const { month, range, name } = useBudgetMonth(ledger, chosenMonth);
+  const searching = query.trim() !== '';
+  const categoryId = categories.list.find(({ id }) => id === chosenCategoryId)?.id ?? null;
+  const { entries, loading, complete, prepareSearch } = useFilteredEntries(ledger, {
+    range: searching ? null : range,
+    categoryId,
+    query,
+  });
+
+  function empty() {
+    if (loading) return <Skeleton />;
+    if (!complete) return <Arriving />;
+    return searching || categoryId ? (
+      <EmptyState icon="search" title={t('ledger.noMatchTitle')} hint={t('ledger.noMatchHint')} />
+    ) : (
+      <EmptyState
+        icon="receipt"
+        title={t('ledger.emptyTitle', { month: name })}
+        hint={t(ledger.archived ? 'ledger.emptyClosedHint' : 'ledger.emptyHint')}
+      />
+    );
+  }
+
+  return (
+    <>
+      <VStack gap={8} style={styles.filters}>
+        <SearchField
+          label={t('ledger.search')}
+          value={query}
+          onChange={setQuery}
+          onFocus={prepareSearch}
+        />
+        <ChipRow>
+          {!searching && (
+            <Chip
+              label={name}
+              aria-label={t('ledger.chosenMonth', { month: name })}
+              icon="calendar-clear-outline"
+              menu
+              onPress={() => setPickingMonth(true)}
+            />
+          )}
+          <Chip
+            label={t('ledger.all')}
+            selected={!categoryId}
+            onPress={() => setCategoryId(null)}
+          />
+          <CategoryChips
+            categories={categories.list}
+            chosenId={categoryId}
+            onChoose={setCategoryId}
+          />
+        </ChipRow>
+        {searching && !complete && entries.length > 0 && (
+          <Notice message={t('ledger.stillArriving')} />
+        )}
+      </VStack>
+      <EntryList
+        ledger={ledger}
+        entries={entries}
+        header={
+          searching && !loading && entries.length > 0 ? (
+            <SearchTotal entries={entries} currency={ledger.currency} />
+          ) : null
+        }
+        empty={empty()}
+      />
+      {pickingMonth && (
+        <MonthSheet value={month} onChange={setMonth} onClose={() => setPickingMonth(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ filters: { paddingHorizontal: GUTTER } });

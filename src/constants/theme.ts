@@ -1,0 +1,55 @@
+import { DARK, DARK_HUES, LIGHT, LIGHT_HUES, type Colors, type HueColors } from './colors';
+
+export interface Theme {
+  dark: boolean;
+  colors: Colors;
+  hues: HueColors;
+}
+
+export const THEMES: Record<'light' | 'dark', Theme> = {
+  light: { dark: false, colors: LIGHT, hues: LIGHT_HUES },
+  dark: { dark: true, colors: DARK, hues: DARK_HUES },
+};
+
+export type Spacing = 0 | 2 | 4 | 8 | 12 | 16 | 24 | 32 | 40 | 48;
+export const GUTTER = 16;
+export const TOUCH_SIZE = 44;
+/** On a tablet, the app keeps to a column this wide. */
+export const MAX_WIDTH = 640;
+
+export const RADIUS = { control: 12, card: 16, feature: 24, round: 999 };
+
+export const SHADOW = {
+  hairline: '0 1px 2px rgba(0, 0, 0, 0.05)',
+  low: '0 2px 4px rgba(0, 0, 0, 0.1)',
+  high: '0 8px 16px rgba(0, 0, 0, 0.2)',
+};
+
+export const DURATION = { quick: 200, calm: 300, slow: 500 };
+
+export const FONTS = {
+  regular: 'Inter_400Regular',
+  medium: 'Inter_500Medium',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+};
+export type Weight = keyof typeof FONTS;
+
+const type = (fontSize: number, lineHeight: number, weight: Weight, letterSpacing = 0) => ({
+  fontSize,
+  lineHeight,
+  letterSpacing,
+  fontFamily: FONTS[weight],
+});
+
+export const TYPE = {
+  caption: type(12, 16, 'regular'),
+  secondary: type(14, 20, 'regular', -0.1),
+  body: type(16, 22, 'regular', -0.2),
+  section: type(18, 24, 'semibold', -0.3),
+  question: type(20, 26, 'bold', -0.4),
+  title: type(24, 30, 'bold', -0.6),
+  amount: type(32, 38, 'bold', -1),
+  hero: type(48, 56, 'bold', -1.6),
+};
+export type TypeVariant = keyof typeof TYPE;

@@ -1,0 +1,30 @@
+import { v4 as uuid } from 'uuid';
+import { streakAfterLogging } from '@/domain/account/streak';
+import type { EntryFields } from '@/domain/ledger/entry';
+import type { Ledger } from '@/domain/ledger/ledger';
+import { ONLY } from '@/domain/records/envelope';
+import { dayAt } from '@/domain/values/day';
+import { deleting, saving } from '@/src/sync/changes';
+import { useOwnSpace, useSync } from '../session/useSession';
+
+export function useSaveEntry() {
+  const [sync, ownSpace] = [useSync(), useOwnSpace()];
+  return {
+    /** Logs a new entry, which counts towards the streak, and returns its id. */
+    async log({ space }: Ledger, fields: EntryFields, id: string = uuid()) {
+      const streak = streakAfterLogging(sync.find(ownSpace, 'streak', ONLY), dayAt(Date.now()));
+      await sync.commit([
+        saving(space, 'entries', id, fields),
+        ...(streak ? [saving(ownSpace, 'streak', ONLY, streak)] : []),
+      ]);
+      return id;
+    },
+
+    update: (id: string, from: Ledger, to: Ledger, fields: EntryFields) =>
+      sync.commit(
+        from.space === to.space
+          ? saving(to.space, 'entries', id, fields)
+          : [saving(to.space, 'entries', uuid(), fields), deleting(from.space, 'entries', id)],
+      ),
+  };
+}

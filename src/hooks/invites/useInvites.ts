@@ -1,0 +1,35 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  createInviteCall,
+  redeemInviteCall,
+  type InviteTarget,
+  type IssuedInvite,
+} from '@/domain/invites/calls';
+import { feedback } from '../common/feedback';
+import { haptics } from '../common/haptics';
+import { useAction } from '../common/useAction';
+import { useCaller } from '../common/useCaller';
+
+export function useCreateInvite() {
+  const call = useCaller();
+  const [invite, setInvite] = useState<IssuedInvite | null>(null);
+  const create = useAction(async (target: InviteTarget) =>
+    setInvite(await call(createInviteCall, target)),
+  );
+  return { create, invite, dismiss: () => setInvite(null) };
+}
+
+export function useRedeemInvite() {
+  const { t } = useTranslation();
+  const [call, router] = [useCaller(), useRouter()];
+  return useAction(
+    async (code: string) => {
+      await call(redeemInviteCall, { code });
+      feedback.done(t('household.link.linked'));
+      router.dismissTo('/together');
+    },
+    { onRefused: haptics.warning },
+  );
+}

@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+import { newestFirst } from '@/domain/ledger/entry';
+import type { Ledger } from '@/domain/ledger/ledger';
+import { entryMatcher } from '@/domain/ledger/search';
+import type { DayRange } from '@/domain/values/day';
+import { useFormat } from '../common/useFormat';
+import { useCoverage } from '../records/useRecords';
+import { useSync } from '../session/useSession';
+import { useCategories } from './useCategories';
+import { useEntries } from './useEntries';
+
+interface EntryFilter {
+  /** Null takes in every month. */
+  range: DayRange | null;
+  categoryId: string | null;
+  query: string;
+}
+
+/** Newest first. */
+export function useFilteredEntries(ledger: Ledger, { range, categoryId, query }: EntryFilter) {
+  const sync = useSync();
+  const { decimalMark } = useFormat();
+  const { resolveId } = useCategories(ledger);
+  const { entries: all, loading } = useEntries(ledger, range);
+
+  const entries = useMemo(() => {
+    const matches = entryMatcher(query, decimalMark, ledger.currency);
+    return all
+      .filter(
+        (entry) => (!categoryId || resolveId(entry.categoryId) === categoryId) && matches(entry),
+      )
+      .sort(newestFirst);
+  }, [all, categoryId, resolveId, query, decimalMark, ledger.currency]);
+
+  return {
+    entries,
+    loading,
+    /** False while a new phone is still fetching older months. */
+    complete: useCoverage(ledger.space, 'entries') === 'all',
+    /** Starts reading every month, ahead of a search. */
+    prepareSearch: () => void sync.read(ledger.space, 'entries'),
+  };
+}

@@ -1,0 +1,19 @@
+import { entrySchema, type EntryFields } from '@/domain/ledger/entry';
+import type { Edit } from '@/domain/records/edit';
+import { feedback } from '../common/feedback';
+import { useSync } from '../session/useSession';
+import { useRecordState } from './useRecords';
+
+/** The entry that an edit would have saved. */
+export const entryIn = ({ collection, deleted, fields }: Edit): EntryFields | undefined =>
+  collection === 'entries' && !deleted ? entrySchema.safeParse(fields).data : undefined;
+
+export function useRefusedEdits() {
+  const sync = useSync();
+  return {
+    refused: useRecordState(({ refused }) => refused),
+    retry: (editIds: string[]) => void sync.retry(editIds).catch(feedback.failed),
+    discard: (editIds: string[]) => void sync.discard(editIds),
+    discardDamaged: () => void sync.discardDamaged().catch(feedback.failed),
+  };
+}

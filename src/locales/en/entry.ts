@@ -1,0 +1,32 @@
+export const entry = {
+  add: 'Add an entry',
+  amount: 'Amount: {{amount}}',
+  backspace: 'Delete last digit',
+  decimalMark: 'Decimal mark',
+  kind: 'Kind',
+  chosenKind: 'Kind: {{kind}}',
+  kinds: { expense: 'Expense', refund: 'Refund', income: 'Income', transfer: 'Transfer' },
+  kindHints: {
+    expense: 'Counts as spending',
+    refund: 'Comes off your spending',
+    income: 'Money in, apart from spending',
+    transfer: 'Between your own accounts, never spending',
+  },
+  save: {
+    expense: 'Save expense',
+    refund: 'Save refund',
+    income: 'Save income',
+    transfer: 'Save transfer',
+  },
+  category: 'Category',
+  payee: 'Payee',
+  note: 'Note',
+  addNote: 'Add a note',
+  date: 'Date',
+  chosenDate: 'Date: {{date}}',
+  move: {
+    title: 'Share this entry?',
+    message: '{{name}} will see it, with its payee and note, and it will count in your balance.',
+    confirm: 'Move to Household',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export const plusRefusals = { needsPlus: 'This needs Twopurse Plus.' };
