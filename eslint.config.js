@@ -6,7 +6,7 @@ const TESTS = ['test/**', '**/*.test.*'];
 
 const LAYERS = ['components', 'hooks', 'services', 'sync', 'store', 'api'];
 const layer = (name) => [`@/src/${name}`, `@/src/${name}/**`, `../**/${name}/**`];
-const FIREBASE = ['firebase', 'firebase/*', '!./firebase'];
+const FIREBASE = ['/firebase', '/@firebase'];
 const SERVER = ['@/functions/**', 'firebase-admin', 'firebase-admin/*'];
 const REACT = ['react', 'react-*', 'expo', 'expo-*'];
 

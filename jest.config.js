@@ -1,9 +1,6 @@
-const ES_MODULE_PACKAGES = [
-  'uuid',
-  'dinero.js',
-  '@exodus',
-  '@faker-js',
-  'firebase',
+const ES_MODULE_PACKAGES = ['uuid', 'dinero.js', '@exodus'];
+const PHONE_PACKAGES = [
+  'firebase/',
   '@firebase',
   '(jest-)?react-native',
   '@react-native',
@@ -18,14 +15,14 @@ const ES_MODULE_PACKAGES = [
   'internmap',
 ];
 
-const common = {
+const transforming = (packages) => ({
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/.cache'],
-  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
-};
+  transformIgnorePatterns: [`/node_modules/(?!${packages.join('|')})`],
+});
 
 const onNode = (displayName, testMatch, options) => ({
-  ...common,
+  ...transforming(ES_MODULE_PACKAGES),
   displayName,
   testMatch,
   transform: { '\\.m?[jt]sx?$': 'babel-jest' },
@@ -33,7 +30,7 @@ const onNode = (displayName, testMatch, options) => ({
 });
 
 const onPhone = (platform) => ({
-  ...common,
+  ...transforming([...ES_MODULE_PACKAGES, ...PHONE_PACKAGES]),
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/screens/**/*.test.tsx', '<rootDir>/src/**/*.test.tsx'],

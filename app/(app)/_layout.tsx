@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { Gate } from '@/src/components/shell/Gate';
+import { Upkeep } from '@/src/components/shell/Upkeep';
 
 // A screen opened by a link still has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -11,6 +12,7 @@ export default function AppLayout() {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="entry" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
+      <Upkeep />
     </Gate>
   );
 }

@@ -2,9 +2,13 @@ import type { ServerServices } from '@/functions/src/createFunctions';
 import { smtpMailer } from '@/functions/src/signIn/mailer';
 import { HOST } from '../ports';
 import { ports } from '../stack/settings';
+import { push } from './push';
+import { stores } from './stores';
 
 export const devServices: ServerServices = {
   now: () => Date.now(),
+  push,
+  stores,
   signIn: {
     sendMail: smtpMailer(() => ({
       url: `smtp://${HOST}:${ports.smtp}`,

@@ -1,9 +1,11 @@
 import { inspectCsv } from './csv';
 import { inspectReceipts } from './receipts';
+import { inspectTrips } from './trips';
 
 const COMMANDS = new Map([
   ['csv', inspectCsv],
   ['receipts', inspectReceipts],
+  ['trips', inspectTrips],
 ]);
 
 async function inspect([name = '', ...args]: string[]) {

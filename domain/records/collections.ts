@@ -6,6 +6,15 @@ import { ledgerCollections } from '../ledger/collections';
 import type { Collection, Writer } from './collection';
 import type { Stored } from './envelope';
 import { kindOfSpace, type Space } from './space';
+import { activityCollections } from '../activity/collections';
+import { captureCollections } from '../capture/collections';
+import { coupleCollections } from '../couple/collections';
+import { goalCollections } from '../goals/collections';
+import { netWorthCollections } from '../netWorth/collections';
+import { noticeCollections } from '../notices/collections';
+import { reactionCollections } from '../reactions/collections';
+import { recurringCollections } from '../recurring/collections';
+import { tripCollections } from '../trips/collections';
 
 /** Listing a collection here is all it takes to have it mirrored, queued and typed. */
 const COLLECTIONS = {
@@ -13,6 +22,15 @@ const COLLECTIONS = {
   ...budgetCollections,
   ...householdCollections,
   ...ledgerCollections,
+  ...activityCollections,
+  ...captureCollections,
+  ...coupleCollections,
+  ...goalCollections,
+  ...netWorthCollections,
+  ...noticeCollections,
+  ...reactionCollections,
+  ...recurringCollections,
+  ...tripCollections,
 };
 
 export type CollectionName = keyof typeof COLLECTIONS;

@@ -2,12 +2,22 @@ import type { HouseholdRefusal } from '../household/calls';
 import type { InviteRefusal } from '../invites/calls';
 import type { PlusRefusal } from '../plus/entitlement';
 import type { SignInRefusal } from '../signIn/calls';
+import type { LedgerRefusal } from '../ledger/calls';
+import type { GoalRefusal } from '../goals/calls';
+import type { TripRefusal } from '../trips/calls';
 
 export type CommonRefusal =
   'offline' | 'signedOut' | 'invalid' | 'notAllowed' | 'notFound' | 'storageFull' | 'unexpected';
 
 export type RefusalReason =
-  CommonRefusal | HouseholdRefusal | InviteRefusal | PlusRefusal | SignInRefusal;
+  | CommonRefusal
+  | HouseholdRefusal
+  | InviteRefusal
+  | PlusRefusal
+  | LedgerRefusal
+  | GoalRefusal
+  | TripRefusal
+  | SignInRefusal;
 
 /** A "no" that the app can explain. The catalogue has a sentence for each reason. */
 export class Refusal extends Error {

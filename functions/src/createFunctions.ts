@@ -6,10 +6,21 @@ import { callable } from './platform/callable';
 import type { Clock } from './platform/clock';
 import { signInFunctions } from './signIn';
 import type { SignInServices } from './signIn/codes';
+import { ledgerFunctions } from './ledgers';
+import { entryFunctions } from './entries';
+import { recurringFunctions } from './recurring';
+import { goalFunctions } from './goals';
+import { fxFunctions } from './fx';
+import { tripFunctions } from './trips';
+import { plusFunctions } from './plus';
+import type { PushSender } from './notices/push';
+import type { Stores } from './plus/stores';
 
 /** Everything that the functions reach outside Firebase. */
 export interface ServerServices extends Clock {
   signIn: SignInServices;
+  push: PushSender;
+  stores: Stores;
 }
 
 export const createFunctions = (services: ServerServices) => ({
@@ -18,4 +29,11 @@ export const createFunctions = (services: ServerServices) => ({
   ...accountFunctions(services),
   ...inviteFunctions(services),
   ...householdFunctions(services),
+  ...plusFunctions(services),
+  ...tripFunctions(services),
+  ...fxFunctions(services),
+  ...goalFunctions(services),
+  ...recurringFunctions(services),
+  ...entryFunctions(services),
+  ...ledgerFunctions(services),
 });

@@ -11,7 +11,7 @@ export interface Option<Value> extends Pick<RowProps, 'title' | 'subtitle' | 'le
 interface OptionListProps<Value> {
   options: readonly Option<Value>[];
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export const OptionList = <Value extends string>({

@@ -12,7 +12,7 @@ interface SegmentedProps<Value> {
   options: readonly { value: Value; label: string; leading?: ReactNode }[];
   value: Value;
   /** Also called when the chosen segment is tapped again. */
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** The segments switch what the screen shows. */
   tabs?: boolean;
 }

@@ -20,7 +20,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 const stylesFrom = <Key extends string>(values: Record<Key, string>, property: keyof TextStyle) =>
-  Object.fromEntries(
+  Object.fromEntries<TextStyle>(
     Object.entries(values).map(([key, value]) => [key, { [property]: value }]),
   ) as Record<Key, TextStyle>;
 

@@ -37,3 +37,4 @@ export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { FieldError, Labelled, PickerField, TextField } from './TextField';
 export { Touchable } from './Touchable';
+export { WithSkia } from './WithSkia';

@@ -42,66 +42,68 @@ export function LedgerCard({ ledger, width, chosen, onPress }: LedgerCardProps) 
     >
       <View style={[styles.ring, styles.upperRing]} />
       <View style={[styles.ring, styles.lowerRing]} />
-      <HStack>
-        <Icon name={LEDGER_LOOKS[ledger.kind].icon} size={18} color="onFill" />
-        <Text weight="semibold" color="onFill" numberOfLines={1} grow style={styles.name}>
-          {name}
-        </Text>
-        <Badge
-          tone="onFill"
-          icon={couple ? 'people' : 'lock-closed'}
-          label={couple ? t('home.with', { name: couple.partner.name }) : t('common.onlyYou')}
-        />
-      </HStack>
-      <HStack align="flex-end">
-        <VStack grow>
-          <Text variant="caption" color="onFill">
-            {ledger.monthStartDay === 1
-              ? t('home.spentIn', { month: monthName })
-              : t('home.spentDuring', { range: monthName })}
+      <View aria-hidden={!chosen} style={[styles.content, !chosen && styles.inset]}>
+        <HStack>
+          <Icon name={LEDGER_LOOKS[ledger.kind].icon} size={18} color="onFill" />
+          <Text weight="semibold" color="onFill" numberOfLines={1} grow style={styles.name}>
+            {name}
           </Text>
-          <Money
-            amount={spent}
-            currency={currency}
-            color="onFill"
-            smallDecimals
-            fits={width / (limit ? 35 : 22)}
+          <Badge
+            tone="onFill"
+            icon={couple ? 'people' : 'lock-closed'}
+            label={couple ? t('home.with', { name: couple.partner.name }) : t('common.onlyYou')}
           />
-        </VStack>
-        {limit !== null && (
-          <VStack align="flex-end">
+        </HStack>
+        <HStack align="flex-end">
+          <VStack grow>
             <Text variant="caption" color="onFill">
-              {t(spent > limit ? 'home.over' : 'home.remaining')}
+              {ledger.monthStartDay === 1
+                ? t('home.spentIn', { month: monthName })
+                : t('home.spentDuring', { range: monthName })}
             </Text>
             <Money
-              amount={Math.abs(limit - spent)}
+              amount={spent}
               currency={currency}
-              variant="question"
               color="onFill"
-              fits={width / 38}
+              smallDecimals
+              fits={width / (limit ? 35 : 22)}
             />
           </VStack>
-        )}
-      </HStack>
-      <ProgressBar
-        fraction={limit ? spent / limit : 0}
-        height={6}
-        tint={colors.onFill}
-        track={colors.fillTrack}
-      />
-      <HStack justify="space-between">
-        <Text variant="caption" weight={limit ? 'regular' : 'semibold'} color="onFill">
-          {limit
-            ? t('home.usedOf', {
-                percent: format.percent(spent / limit),
-                limit: format.money(limit, currency, { trim: true }),
-              })
-            : t('home.setBudget')}
-        </Text>
-        <Text variant="caption" color="onFill">
-          {t('home.daysToGo', { count: daysToGo })}
-        </Text>
-      </HStack>
+          {limit !== null && (
+            <VStack align="flex-end">
+              <Text variant="caption" color="onFill">
+                {t(spent > limit ? 'home.over' : 'home.remaining')}
+              </Text>
+              <Money
+                amount={Math.abs(limit - spent)}
+                currency={currency}
+                variant="question"
+                color="onFill"
+                fits={width / 38}
+              />
+            </VStack>
+          )}
+        </HStack>
+        <ProgressBar
+          fraction={limit ? spent / limit : 0}
+          height={6}
+          tint={colors.onFill}
+          track={colors.fillTrack}
+        />
+        <HStack justify="space-between">
+          <Text variant="caption" weight={limit ? 'regular' : 'semibold'} color="onFill">
+            {limit
+              ? t('home.usedOf', {
+                  percent: format.percent(spent / limit),
+                  limit: format.money(limit, currency, { trim: true }),
+                })
+              : t('home.setBudget')}
+          </Text>
+          <Text variant="caption" color="onFill">
+            {t('home.daysToGo', { count: daysToGo })}
+          </Text>
+        </HStack>
+      </View>
     </Touchable>
   );
 }
@@ -109,13 +111,14 @@ export function LedgerCard({ ledger, width, chosen, onPress }: LedgerCardProps) 
 const useStyles = themedStyles(({ colors }) => ({
   card: {
     minHeight: CARD_HEIGHT,
-    justifyContent: 'space-between',
-    gap: 6,
     paddingHorizontal: 20,
     paddingVertical: 14,
     borderRadius: RADIUS.feature,
     overflow: 'hidden',
   },
+  content: { flexGrow: 1, justifyContent: 'space-between', gap: 6 },
+  // Keeps its figures out of the sliver that shows beside the chosen card.
+  inset: { transform: [{ scaleX: 0.86 }] },
   aside: { transform: [{ scaleY: 0.86 }] },
   pressed: { opacity: 0.85 },
   name: { minWidth: 84 },

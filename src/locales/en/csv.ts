@@ -62,4 +62,4 @@ export const csv = {
     payer: 'Paid by',
     share: 'Payer’s share',
   },
-} as const;
+};

@@ -7,19 +7,59 @@ import { entry } from './entry';
 import { home } from './home';
 import { household, householdRefusals } from './household';
 import { ledger } from './ledger';
-import { plusRefusals } from './plus';
+import { plus, plusRefusals } from './plus';
 import { settings } from './settings';
 import { signIn, signInRefusals } from './signIn';
 import { sync } from './sync';
+import { activity } from './activity';
+import { categories } from './categories';
+import { couple } from './couple';
+import { fx } from './fx';
+import { goals, goalRefusals } from './goals';
+import { merchantRules } from './merchantRules';
+import { netWorth } from './netWorth';
+import { notices } from './notices';
+import { plan } from './plan';
+import { reactions } from './reactions';
+import { recurring } from './recurring';
+import { scan } from './scan';
+import { shortcuts } from './shortcuts';
+import { subLedgers, ledgerRefusals } from './subLedgers';
+import { templates } from './templates';
+import { together } from './together';
+import { trips, tripRefusals } from './trips';
+import { widgets } from './widgets';
 
 const refusals: Record<RefusalReason, string> = {
   ...commonRefusals,
   ...householdRefusals,
   ...plusRefusals,
   ...signInRefusals,
+  ...tripRefusals,
+  ...ledgerRefusals,
+  ...goalRefusals,
 };
 
 export const en = {
+  plus,
+  widgets,
+  trips,
+  together,
+  templates,
+  subLedgers,
+  shortcuts,
+  scan,
+  recurring,
+  reactions,
+  plan,
+  notices,
+  netWorth,
+  merchantRules,
+  goals,
+  fx,
+  couple,
+  categories,
+  activity,
   budgets,
   common,
   csv,

@@ -1,1 +1,3 @@
+export const plus = {} as const;
+
 export const plusRefusals = { needsPlus: 'This needs Twopurse Plus.' };

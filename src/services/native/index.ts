@@ -1,5 +1,26 @@
 import type { Services } from '..';
 import { connectivity } from './connectivity';
+import { graphics } from './graphics';
+import { sharing } from './sharing';
 import { storage } from './storage';
+import { notifications } from './notifications';
+import { push } from './push';
+import { billing } from './billing';
+import { widgets } from './widgets';
+import { receiptReader } from './receiptReader';
+import { receiptPhotos } from './receiptPhotos';
+import { quickActions } from './quickActions';
 
-export const nativeServices: Services = { storage, connectivity };
+export const nativeServices: Services = {
+  storage,
+  connectivity,
+  graphics,
+  sharing,
+  quickActions,
+  receiptPhotos,
+  receiptReader,
+  widgets,
+  billing,
+  push,
+  notifications,
+};

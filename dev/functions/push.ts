@@ -1,0 +1,3 @@
+import type { PushSender } from '@/functions/src/notices/push';
+
+export const push: PushSender = {};

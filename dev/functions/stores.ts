@@ -1,0 +1,3 @@
+import type { Stores } from '@/functions/src/plus/stores';
+
+export const stores: Stores = {};

@@ -1,0 +1,3 @@
+import type { Notifications } from '@/src/services/notifications';
+
+export const notifications: Notifications = {};

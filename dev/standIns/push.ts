@@ -1,0 +1,3 @@
+import type { Push } from '@/src/services/push';
+
+export const push: Push = {};

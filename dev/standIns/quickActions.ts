@@ -1,0 +1,3 @@
+import type { QuickActions } from '@/src/services/quickActions';
+
+export const quickActions: QuickActions = {};

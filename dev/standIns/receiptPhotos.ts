@@ -1,0 +1,3 @@
+import type { ReceiptPhotos } from '@/src/services/receiptPhotos';
+
+export const receiptPhotos: ReceiptPhotos = {};

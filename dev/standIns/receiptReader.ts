@@ -1,0 +1,3 @@
+import type { ReceiptReader } from '@/src/services/receiptReader';
+
+export const receiptReader: ReceiptReader = {};

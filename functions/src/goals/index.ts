@@ -1,0 +1,3 @@
+import type { Clock } from '../platform/clock';
+
+export const goalFunctions = (_services: Clock) => ({});

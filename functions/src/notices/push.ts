@@ -1,0 +1,3 @@
+export type PushSender = object;
+
+export const noticePush: PushSender = {};

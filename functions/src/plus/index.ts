@@ -1,0 +1,3 @@
+import type { Clock } from '../platform/clock';
+
+export const plusFunctions = (_services: Clock) => ({});

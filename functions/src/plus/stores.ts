@@ -1,0 +1,3 @@
+export type Stores = object;
+
+export const appStores = (): Stores => ({});

@@ -1,0 +1,1 @@
+export const fx = {} as const;

@@ -1,0 +1,3 @@
+export const goals = {} as const;
+
+export const goalRefusals = {};

@@ -1,0 +1,1 @@
+export const merchantRules = {} as const;

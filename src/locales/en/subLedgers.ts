@@ -1,0 +1,3 @@
+export const subLedgers = {} as const;
+
+export const ledgerRefusals = {};

@@ -1,0 +1,3 @@
+import type { QuickActions } from '../quickActions';
+
+export const quickActions: QuickActions = {};

@@ -1,0 +1,3 @@
+import type { ReceiptPhotos } from '../receiptPhotos';
+
+export const receiptPhotos: ReceiptPhotos = {};

@@ -1,0 +1,3 @@
+import type { ReceiptReader } from '../receiptReader';
+
+export const receiptReader: ReceiptReader = {};
