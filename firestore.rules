@@ -135,6 +135,10 @@ service cloud.firestore {
       }
     }
 
+    match /fxRates/{day} {
+      allow read: if request.auth != null;
+    }
+
     match /households/{householdId} {
       allow read: if request.auth != null && request.auth.uid in resource.data.memberIds;
 

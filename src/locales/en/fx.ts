@@ -1,1 +1,21 @@
-export const fx = {} as const;
+export const fx = {
+  title: 'Exchange rate',
+  equation: '1 {{from}} = {{rate}} {{to}}',
+  worth: '= {{amount}}',
+  original: 'Original amount',
+  origins: { dated: 'Rate of {{date}}', typed: 'Your rate', charged: 'As charged' },
+  pending: 'Rate pending',
+  pendingHint: 'Rate pending. The amount is updated once the phone that logged it is online.',
+  fetching: 'Getting the rate for {{currency}}…',
+  missing: 'This phone has no rate for {{currency}} yet.',
+  enterRate: 'Enter rate',
+  change: 'Changes the rate',
+  way: 'What you know',
+  ways: { typed: 'The rate', charged: 'What I was charged' },
+  fields: { typed: 'Rate for 1 {{currency}}', charged: 'Charged for {{amount}}' },
+  hints: {
+    typed: 'From your bank or the exchange desk.',
+    charged: 'From your card statement, fees included.',
+  },
+  use: { typed: 'Use this rate', charged: 'Use this amount', published: 'Use the published rate' },
+} as const;

@@ -1,0 +1,3 @@
+match /fxRates/{day} {
+  allow read: if request.auth != null;
+}
