@@ -182,6 +182,10 @@ service cloud.firestore {
       }
     }
 
+    match /users/{userId}/notices/{noticeId} {
+      allow read: if isUser(userId);
+    }
+
     function envelopeKeys() {
       return ['ownerId', 'revision', 'editIds', 'createdAt', 'editedAt', 'deletedAt', 'months', 'syncedAt'];
     }

@@ -1,3 +1,6 @@
 import type { Collections } from '../records/collection';
+import { noticeSchema } from './notice';
 
-export const noticeCollections = {} satisfies Collections;
+export const noticeCollections = {
+  notices: { schema: noticeSchema, writers: { users: 'server' } },
+} satisfies Collections;

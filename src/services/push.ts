@@ -1,1 +1,3 @@
-export type Push = object;
+import type { PushGateway } from '@/domain/notices/pushGateway';
+
+export type Push = Pick<PushGateway, 'register' | 'onReceive'>;

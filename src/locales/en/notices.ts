@@ -1,1 +1,34 @@
-export const notices = {} as const;
+export const notices = {
+  title: 'Alerts',
+  open_zero: 'Alerts',
+  open_one: 'Alerts, {{count}} unread',
+  open_other: 'Alerts, {{count}} unread',
+  unread: 'Unread',
+  emptyTitle: 'No alerts',
+  emptyHint: 'Set a budget, and you will be told when spending reaches 80% and 100% of it.',
+  toBudgets: 'Go to budgets',
+  off: 'Notifications are off, so alerts show only inside Twopurse.',
+  turnOn: 'Turn on',
+  view: 'View',
+  total: {
+    near: '{{percent}} of the monthly budget is spent',
+    reached: 'The monthly budget is used up',
+    over: 'Spending is over the monthly budget',
+  },
+  category: {
+    near: '{{name}} is at {{percent}} of its limit',
+    reached: '{{name}} has reached its limit',
+    over: '{{name}} is over its limit',
+  },
+  someCategory: 'A category',
+  detail: {
+    near: '{{spent}} of {{limit}}, with {{gap}} left.',
+    reached: '{{spent}} of {{limit}}, with nothing left.',
+    over: '{{spent}} of {{limit}}, which is {{gap}} over.',
+  },
+  masked: 'Open Twopurse to see the amounts.',
+  inOneLine: '{{title}}: {{detail}}',
+  inLedger: '{{ledger}} · {{text}}',
+  when: '{{day}}, {{time}}',
+  topics: { budgets: 'Budget alerts', bills: 'Bill reminders', entries: 'Entries from shortcuts' },
+} as const;

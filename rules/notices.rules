@@ -1,0 +1,3 @@
+match /users/{userId}/notices/{noticeId} {
+  allow read: if isUser(userId);
+}
