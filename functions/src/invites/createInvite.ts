@@ -8,6 +8,7 @@ import type { Clock } from '../platform/clock';
 import { randomCode } from '../platform/randomCode';
 import { transact } from '../platform/records';
 import { readTally } from '../platform/tally';
+import { checkTripInvite } from '../trips/join';
 import { invites, readUnexpiredInvite, type Invite } from './invite';
 
 // Enough for the largest trip, and too few to crowd a million codes.
@@ -19,7 +20,8 @@ export const createInvite = (clock: Clock) =>
       const now = clock.now();
       const made = await readTally(transaction, `users/${userId}/tallies/invitesMade`, now);
       if (made.waitFor(ALLOWANCE) > 0) throw new Refusal('tooManyInvites');
-      await readUnlinkedStanding(transaction, userId);
+      if (target.kind === 'trip') await checkTripInvite(transaction, target, userId);
+      else await readUnlinkedStanding(transaction, userId);
 
       let code = randomCode();
       while (await readUnexpiredInvite(transaction, code, now)) code = randomCode();

@@ -6,6 +6,7 @@ import { callable } from '../platform/callable';
 import type { Clock } from '../platform/clock';
 import { readTally } from '../platform/tally';
 import { transactThenRefuse } from '../platform/verdict';
+import { joinTrip } from '../trips/join';
 import { codeNotFound, invites, readUnexpiredInvite } from './invite';
 
 const FAILURES = 5;
@@ -31,10 +32,14 @@ export const redeemInvite = (clock: Clock) =>
         failures.add();
         return codeNotFound();
       }
-      if (invite.createdBy === userId) throw new Refusal('ownCode');
+      const { target } = invite;
+      if (target.kind === 'household' && invite.createdBy === userId) throw new Refusal('ownCode');
 
-      const targetId = await linkPartners(transaction, invite, userId, now);
+      const targetId =
+        target.kind === 'trip'
+          ? await joinTrip(transaction, { ...invite, target }, userId, now)
+          : await linkPartners(transaction, { ...invite, target }, userId, now);
       transaction.update(invites().doc(code), { usedAt: now });
-      return { kind: invite.target.kind, targetId };
+      return { kind: target.kind, targetId };
     }),
   );

@@ -1,3 +1,4 @@
 import type { Clock } from '../platform/clock';
+import { changeTrip } from './changeTrip';
 
-export const tripFunctions = (_services: Clock) => ({});
+export const tripFunctions = (clock: Clock) => ({ changeTrip: changeTrip(clock) });

@@ -1,0 +1,71 @@
+import { sumOf } from '../values/money';
+import { compareText } from '../values/text';
+import { balancesOf, type TripBook } from './balances';
+import { fewestTransfers, type Net, type Transfer } from './transfers';
+
+type Repayments = TripBook['repayments'];
+
+export interface PlannedTransfer extends Transfer {
+  /** The repayment that paid it. */
+  repaymentId: string | null;
+}
+
+/** The plan as it was before some repayments, if each of them is one of its transfers. */
+function planPaidBy(repayments: Repayments, nets: readonly Net[]): PlannedTransfer[] | null {
+  const before = nets.map(({ placeId, net }) => ({
+    placeId,
+    net:
+      net +
+      sumOf(repayments, ({ from, to, amount }) =>
+        to === placeId ? amount : from === placeId ? -amount : 0,
+      ),
+  }));
+  const plan = fewestTransfers(before).map((transfer) => ({
+    ...transfer,
+    repaymentId: repayments.find((paid) => transferKey(paid) === transferKey(transfer))?.id ?? null,
+  }));
+  return plan.filter(({ repaymentId }) => repaymentId).length === repayments.length ? plan : null;
+}
+
+/**
+ * Planning afresh after each payment could reshuffle who pays whom. So the plan is the oldest one
+ * that every repayment since has followed, and only a change to the sums replaces it.
+ */
+function planOf(nets: readonly Net[], repayments: Repayments): PlannedTransfer[] {
+  const netOf = new Map(nets.map(({ placeId, net }) => [placeId, net]));
+  const newestFirst = [...repayments].sort(
+    (a, b) => b.sequence - a.sequence || compareText(b.id, a.id),
+  );
+  // Following a plan never takes anyone past zero, which rules out most stale plans unsearched.
+  const overshot = newestFirst.findIndex(
+    ({ from, to }) => (netOf.get(from) ?? 0) > 0 || (netOf.get(to) ?? 0) < 0,
+  );
+  const candidates = newestFirst.slice(
+    0,
+    Math.min(nets.length, overshot < 0 ? Infinity : overshot),
+  );
+  for (;;) {
+    const plan = planPaidBy(candidates, nets);
+    if (plan) return plan;
+    candidates.pop();
+  }
+}
+
+export const transferKey = ({ from, to, amount }: Transfer): string => `${from}_${to}_${amount}`;
+
+export function settleTrip(book: TripBook) {
+  const sums = balancesOf(book);
+  return { ...sums, plan: planOf(sums.balances, book.repayments) };
+}
+export type TripSettlement = ReturnType<typeof settleTrip>;
+
+/**
+ * Payer and payee may both mark one transfer paid, each without signal. Both derive this id, so it
+ * is recorded once.
+ */
+export function repaymentIdFor(transfer: Transfer, isUsed: (id: string) => boolean): string {
+  for (let count = 1; ; count++) {
+    const id = `${transferKey(transfer)}_${count}`;
+    if (!isUsed(id)) return id;
+  }
+}
