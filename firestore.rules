@@ -186,6 +186,58 @@ service cloud.firestore {
       allow read: if isUser(userId);
     }
 
+    match /trips/{tripId} {
+      function trip() {
+        return get(/databases/$(database)/documents/trips/$(tripId)).data;
+      }
+
+      function readsTrip() {
+        return request.auth != null && request.auth.uid in trip().memberIds;
+      }
+
+      function writesOwnInTrip() {
+        return readsTrip() && trip().status == 'active' && isOwnWrite();
+      }
+
+      // Former members count: an expense saved without signal may arrive after one of them has left.
+      function areOnTrip(placeIds) {
+        return trip().placeIds.hasAll(placeIds) && placeIds.toSet().size() == placeIds.size();
+      }
+
+      function isValuedForTrip(d) {
+        return d.currency != trip().currency || d.amountHome == d.amount;
+      }
+
+      function isSoundExpense(d) {
+        return tripExpensesShape(d) && isValuedForTrip(d) && areOnTrip(d.participants)
+          && (d.payer == null || areOnTrip([d.payer]))
+          && d.shares.size() == (d.shareMode == 'equal' ? 0 : d.participants.size())
+          && !('' in d.shares);
+      }
+
+      // Membership, roles and status are written only by functions.
+      allow read: if request.auth != null && request.auth.uid in resource.data.memberIds;
+
+      match /tripExpenses/{id} {
+        allow read: if readsTrip();
+        allow create, update: if writesOwnInTrip() && (isLive() ? isSoundExpense(next()) : isTombstone());
+      }
+
+      match /poolContributions/{id} {
+        allow read: if readsTrip();
+        allow create, update: if writesOwnInTrip() && (isLive()
+          ? poolContributionsShape(next()) && isValuedForTrip(next()) && areOnTrip([next().from])
+          : isTombstone());
+      }
+
+      match /repayments/{id} {
+        allow read: if readsTrip();
+        allow create, update: if writesOwnInTrip() && (isLive()
+          ? repaymentsShape(next()) && areOnTrip([next().from, next().to])
+          : isTombstone());
+      }
+    }
+
     function envelopeKeys() {
       return ['ownerId', 'revision', 'editIds', 'createdAt', 'editedAt', 'deletedAt', 'months', 'syncedAt'];
     }
@@ -251,6 +303,18 @@ service cloud.firestore {
         && d.archived is bool;
     }
 
+    function poolContributionsShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['amount', 'currency', 'amountHome', 'fxRate', 'rateDate', 'rateSource', 'date', 'from']))
+        && d.amount is int && d.amount >= 1 && d.amount <= 9999999999999
+        && d.currency.matches('[A-Z]{3}')
+        && d.amountHome is int && d.amountHome >= 0 && d.amountHome <= 9999999999999
+        && d.fxRate.matches('[0-9]{1,14}([.][0-9]{1,20})?')
+        && (d.rateDate == null || d.rateDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
+        && d.rateSource in ['same', 'table', 'pending', 'typed', 'charged']
+        && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && d.from.matches('p[0-9]{3}');
+    }
+
     function profileShape(d) {
       return d.keys().hasOnly(envelopeKeys().concat(['displayName', 'homeCurrency', 'monthlyIncome', 'biometric', 'maskWidget', 'billReminders']))
         && d.displayName is string && d.displayName.size() >= 1 && d.displayName.size() <= 40
@@ -264,6 +328,14 @@ service cloud.firestore {
     function readMarksShape(d) {
       return d.keys().hasOnly(envelopeKeys().concat(['readUpTo']))
         && d.readUpTo is int && d.readUpTo >= 0;
+    }
+
+    function repaymentsShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['from', 'to', 'amount', 'sequence']))
+        && d.from.matches('p[0-9]{3}')
+        && d.to.matches('p[0-9]{3}')
+        && d.amount is int && d.amount >= 1 && d.amount <= 9999999999999
+        && d.sequence is int && d.sequence >= 1;
     }
 
     function streakShape(d) {
@@ -292,6 +364,22 @@ service cloud.firestore {
         && (d.importId == null || d.importId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
         && (d.receiptPath == null || d.receiptPath is string && d.receiptPath.size() <= 200)
         && d.entryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}');
+    }
+
+    function tripExpensesShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['amount', 'currency', 'amountHome', 'fxRate', 'rateDate', 'rateSource', 'date', 'title', 'payer', 'participants', 'shareMode', 'shares']))
+        && d.amount is int && d.amount >= 1 && d.amount <= 9999999999999
+        && d.currency.matches('[A-Z]{3}')
+        && d.amountHome is int && d.amountHome >= 0 && d.amountHome <= 9999999999999
+        && d.fxRate.matches('[0-9]{1,14}([.][0-9]{1,20})?')
+        && (d.rateDate == null || d.rateDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
+        && d.rateSource in ['same', 'table', 'pending', 'typed', 'charged']
+        && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && d.title is string && d.title.size() <= 80
+        && (d.payer == null || d.payer.matches('p[0-9]{3}'))
+        && d.participants is list && d.participants.size() >= 1 && d.participants.size() <= 50 && d.participants.join(' ').matches('((p[0-9]{3})( (p[0-9]{3}))*)?') && d.participants.join('').matches('[^ ]*')
+        && d.shareMode in ['equal', 'weighted', 'exact']
+        && d.shares is list && d.shares.size() <= 50 && d.shares.join(' ').matches('(([1-9][0-9]{0,12})( ([1-9][0-9]{0,12}))*)?') && d.shares.join('').matches('[^ ]*');
     }
   }
 }
