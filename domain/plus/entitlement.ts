@@ -5,8 +5,17 @@ export const FREE_LIMITS = { subLedgers: 2, trips: 1, goals: 3 };
 
 export type PlusFeature = keyof typeof FREE_LIMITS | 'csv' | 'themes' | 'widgets';
 
-/** Carries the `feature` that was asked for. */
-export type PlusRefusal = 'needsPlus';
+/** `needsPlus` carries the `feature` that was asked for. */
+export type PlusRefusal =
+  | 'needsPlus'
+  | 'purchaseInvalid'
+  | 'purchaseOwned'
+  | 'purchaseTaken'
+  | 'purchaseUnconfirmed'
+  | 'nothingToRestore'
+  | 'storeNotConfigured'
+  | 'storeRefused'
+  | 'storeUnreachable';
 
 export const ownsPlus = (standing: Standing, now: number): boolean =>
   standing.plusLifetime || (standing.plusUntil ?? 0) > now;

@@ -3,18 +3,41 @@ import { defineSecret, defineString } from 'firebase-functions/params';
 import { createFunctions } from './createFunctions';
 import { smtpMailer } from './signIn/mailer';
 import { noticePush } from './notices/push';
-import { appStores } from './plus/stores';
+import { appStore } from './plus/appStore';
+import { googlePlay } from './plus/googlePlay';
 
 const smtpUrl = defineSecret('SMTP_URL');
 const codeKey = defineSecret('SIGN_IN_CODE_KEY');
 const mailFrom = defineString('MAIL_FROM');
+
+// A store whose settings are left empty sells nothing.
+const optional = (name: string) => defineString(name, { default: '' });
+const bundleId = optional('APP_STORE_BUNDLE_ID');
+const appleId = optional('APP_STORE_APPLE_ID');
+const issuerId = optional('APP_STORE_ISSUER_ID');
+const keyId = optional('APP_STORE_KEY_ID');
+const rootCertificates = optional('APP_STORE_ROOT_CERTIFICATES');
+const appStoreKey = defineSecret('APP_STORE_PRIVATE_KEY');
+const playPackage = optional('PLAY_PACKAGE_NAME');
 
 initializeApp();
 
 export = createFunctions({
   now: Date.now,
   push: noticePush,
-  stores: appStores(),
+  stores: {
+    apple: () =>
+      appStore({
+        bundleId: bundleId.value(),
+        appleId: appleId.value(),
+        issuerId: issuerId.value(),
+        keyId: keyId.value(),
+        rootCertificates: rootCertificates.value(),
+        privateKey: appStoreKey.value(),
+      }),
+    google: () => googlePlay(playPackage.value()),
+    secrets: [appStoreKey],
+  },
   signIn: {
     sendMail: smtpMailer(() => ({ url: smtpUrl.value(), from: mailFrom.value() })),
     codeKey: () => codeKey.value(),

@@ -57,9 +57,9 @@ export type HueColors = Record<Hue, { solid: string; soft: string; ink: string }
 
 export const LIGHT_HUES: HueColors = {
   blue: { solid: '#3B82F6', soft: '#DFEBFE', ink: '#1D4ED8' },
-  green: { solid: '#2F9E5B', soft: '#E0F2E7', ink: '#166534' },
-  coral: { solid: '#E2603F', soft: '#FBE7E2', ink: '#9A3412' },
-  amber: { solid: '#B7800F', soft: '#F6EDD9', ink: '#854D0E' },
+  green: { solid: '#2C9957', soft: '#E0F2E7', ink: '#166534' },
+  coral: { solid: '#DF5C3B', soft: '#FBE7E2', ink: '#9A3412' },
+  amber: { solid: '#B37C0E', soft: '#F6EDD9', ink: '#854D0E' },
   teal: { solid: '#12939E', soft: '#DCF0F1', ink: '#115E59' },
   violet: { solid: '#8B6FE0', soft: '#EEE9FB', ink: '#5B21B6' },
   pink: { solid: '#DB5797', soft: '#FCE7F3', ink: '#9D174D' },

@@ -1,15 +1,25 @@
+import type { ThemeName } from '@/domain/plus/themes';
 import { DARK, DARK_HUES, LIGHT, LIGHT_HUES, type Colors, type HueColors } from './colors';
+import { PALETTES, type Palette } from './palettes';
 
 export interface Theme {
   dark: boolean;
   colors: Colors;
   hues: HueColors;
+  /** The ledger cards, which carry `onFill` text in both modes. */
+  fills: Palette['fills'];
 }
 
-export const THEMES: Record<'light' | 'dark', Theme> = {
-  light: { dark: false, colors: LIGHT, hues: LIGHT_HUES },
-  dark: { dark: true, colors: DARK, hues: DARK_HUES },
-};
+const modesOf = ({ light, dark, fills }: Palette): Record<'light' | 'dark', Theme> => ({
+  light: { dark: false, colors: { ...LIGHT, ...light }, hues: LIGHT_HUES, fills },
+  dark: { dark: true, colors: { ...DARK, ...dark }, hues: DARK_HUES, fills },
+});
+
+export const NAMED_THEMES = Object.fromEntries(
+  Object.entries(PALETTES).map(([name, palette]) => [name, modesOf(palette)]),
+) as Record<ThemeName, ReturnType<typeof modesOf>>;
+
+export const THEMES = NAMED_THEMES.default;
 
 export type Spacing = 0 | 2 | 4 | 8 | 12 | 16 | 24 | 32 | 40 | 48;
 export const GUTTER = 16;

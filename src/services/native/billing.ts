@@ -1,3 +1,136 @@
-import type { Billing } from '../billing';
+import {
+  deepLinkToSubscriptions,
+  ErrorCode,
+  fetchProducts,
+  finishTransaction,
+  getAvailablePurchases,
+  initConnection,
+  purchaseUpdatedListener,
+  requestPurchase,
+  restorePurchases,
+  type ProductOrSubscription,
+  type Purchase,
+} from 'expo-iap';
+import { Linking, Platform } from 'react-native';
+import { planOf, PLANS, productIdOf, type Plan } from '@/domain/plus/plans';
+import { Refusal, type RefusalReason } from '@/domain/server/refusal';
+import type { Billing, PaidPurchase } from '../billing';
 
-export const billing: Billing = {};
+const store = Platform.OS === 'ios' ? 'apple' : 'google';
+const PLAY_SUBSCRIPTIONS = 'https://play.google.com/store/account/subscriptions';
+
+const REASONS: Partial<Record<ErrorCode, RefusalReason>> = {
+  [ErrorCode.AlreadyOwned]: 'purchaseOwned',
+  [ErrorCode.ConnectionClosed]: 'storeUnreachable',
+  [ErrorCode.InitConnection]: 'storeUnreachable',
+  [ErrorCode.NetworkError]: 'storeUnreachable',
+  [ErrorCode.QueryProduct]: 'storeUnreachable',
+  [ErrorCode.RemoteError]: 'storeUnreachable',
+  [ErrorCode.ServiceDisconnected]: 'storeUnreachable',
+  [ErrorCode.ServiceError]: 'storeUnreachable',
+  [ErrorCode.ServiceTimeout]: 'storeUnreachable',
+  [ErrorCode.SyncError]: 'storeUnreachable',
+  [ErrorCode.ItemUnavailable]: 'storeNotConfigured',
+  [ErrorCode.SkuNotFound]: 'storeNotConfigured',
+};
+
+const codeOf = (error: unknown) =>
+  (error as { code?: ErrorCode } | null)?.code ?? ErrorCode.Unknown;
+
+/** Connecting again costs nothing, and Google Play drops its connection whenever it updates. */
+async function connected<Result>(ask: () => Promise<Result>): Promise<Result> {
+  try {
+    if (!(await initConnection())) throw new Refusal('storeRefused');
+    return await ask();
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal(REASONS[codeOf(error)] ?? 'storeRefused');
+  }
+}
+
+const paidAmong = (purchases: Purchase[]): PaidPurchase[] =>
+  purchases.flatMap((purchase) => {
+    const [plan, token] = [planOf(purchase.productId), purchase.purchaseToken];
+    if (!plan || !token || purchase.purchaseState !== 'purchased') return [];
+    const acknowledged = 'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid;
+    return {
+      receipt: { store, plan, token },
+      async finish() {
+        if (!acknowledged) await finishTransaction({ purchase, isConsumable: false });
+      },
+    };
+  });
+
+const productsFor = async (plans: readonly Plan[]): Promise<ProductOrSubscription[]> =>
+  (await fetchProducts({ skus: plans.map(productIdOf), type: 'all' })) ?? [];
+
+/** Google sells a subscription through offers. The one with a single phase is its plain price. */
+const basePlanOf = (product: ProductOrSubscription | undefined) =>
+  product?.platform === 'android' && product.type === 'subs'
+    ? product.subscriptionOffers.find(
+        ({ pricingPhasesAndroid }) => pricingPhasesAndroid?.pricingPhaseList.length === 1,
+      )
+    : undefined;
+
+async function pay(plan: Plan, buyerToken: string) {
+  const sku = productIdOf(plan);
+  const apple = { sku, appAccountToken: buyerToken };
+  const google = { skus: [sku], obfuscatedAccountId: buyerToken };
+  if (plan === 'lifetime') return requestPurchase({ type: 'in-app', request: { apple, google } });
+
+  const offerToken = basePlanOf((await productsFor([plan]))[0])?.offerTokenAndroid;
+  const subscriptionOffers = offerToken ? [{ sku, offerToken }] : [];
+  return requestPurchase({
+    type: 'subs',
+    request: { apple, google: { ...google, subscriptionOffers } },
+  });
+}
+
+const held = async () => paidAmong(await getAvailablePurchases());
+
+let paying = false;
+
+export const billing: Billing = {
+  store,
+
+  plans: () =>
+    connected(async () => {
+      const products = await productsFor(PLANS);
+      return PLANS.flatMap((plan) => {
+        const product = products.find(({ id }) => id === productIdOf(plan));
+        const { displayPrice, price = null } = basePlanOf(product) ?? product ?? {};
+        return displayPrice ? { plan, displayPrice, price } : [];
+      });
+    }),
+
+  purchase: (plan, buyerToken) =>
+    connected(async () => {
+      paying = true;
+      try {
+        return paidAmong([(await pay(plan, buyerToken)) ?? []].flat())[0] ?? 'pending';
+      } catch (error) {
+        const code = codeOf(error);
+        if (code === ErrorCode.UserCancelled) return 'cancelled';
+        if (code === ErrorCode.DeferredPayment || code === ErrorCode.Pending) return 'pending';
+        throw error;
+      } finally {
+        paying = false;
+      }
+    }),
+
+  entitlement: () => connected(held),
+
+  restore: () => connected(() => restorePurchases().then(held)),
+
+  watch(onPaid) {
+    const subscription = purchaseUpdatedListener((purchase) => {
+      if (!paying) paidAmong([purchase]).forEach((paid) => onPaid(paid));
+    });
+    return () => subscription.remove();
+  },
+
+  // The library's Android link needs the subscription's id, which a phone that did not buy it lacks.
+  manage: () =>
+    connected(async () => {
+      await (store === 'apple' ? deepLinkToSubscriptions() : Linking.openURL(PLAY_SUBSCRIPTIONS));
+    }),
+};

@@ -1,0 +1,1 @@
+export { ThemeScreen as default } from '@/src/components/plus/ThemeScreen';

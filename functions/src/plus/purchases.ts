@@ -1,0 +1,79 @@
+import { createHash } from 'node:crypto';
+import { getFirestore, type CollectionReference, type Transaction } from 'firebase-admin/firestore';
+import type { StoreName } from '@/domain/plus/calls';
+import { transact } from '../platform/records';
+import { buyers, findBuyer } from './buyers';
+import { prepareGrant } from './grant';
+import type { StorePurchase } from './stores';
+
+interface PurchaseRecord extends Pick<StorePurchase, 'orderId' | 'paidUntil'> {
+  /** Null until an account claims a purchase that names none. */
+  userId: string | null;
+  refundedOrderIds: string[];
+  askedAt: number;
+}
+
+interface StoreAnswer {
+  store: StoreName;
+  purchase: StorePurchase;
+  /** Taken before asking, so that a slow answer cannot undo one that was asked for later. */
+  askedAt: number;
+}
+
+const purchases = () =>
+  getFirestore().collection('purchases') as CollectionReference<PurchaseRecord>;
+const purchasesOf = (transaction: Transaction, userId: string) =>
+  transaction.get(purchases().where('userId', '==', userId));
+
+function withRefunds(record: PurchaseRecord, refundedOrderId: string | undefined): PurchaseRecord {
+  const refunded = new Set(record.refundedOrderIds);
+  if (refundedOrderId) refunded.add(refundedOrderId);
+  return {
+    ...record,
+    refundedOrderIds: [...refunded],
+    paidUntil: record.orderId && refunded.has(record.orderId) ? null : record.paidUntil,
+  };
+}
+
+/**
+ * Files a store's answer and updates everyone whose Plus rests on it. A purchase belongs to the
+ * account that last paid for it or, when that is unknown or deleted, to the first that claims it.
+ */
+export const recordPurchase = ({ store, purchase, askedAt }: StoreAnswer, claimantId?: string) =>
+  transact(async (transaction) => {
+    const id = `${store}_${createHash('sha256').update(purchase.id).digest('hex')}`;
+    const stored = (await transaction.get(purchases().doc(id))).data();
+    const stale = stored && stored.askedAt > askedAt;
+    const latest = stale ? stored : { ...purchase, askedAt };
+    const buyerId = stale ? undefined : await findBuyer(transaction, purchase.buyerToken);
+    const record = withRefunds(
+      {
+        userId: buyerId ?? stored?.userId ?? claimantId ?? null,
+        orderId: latest.orderId,
+        paidUntil: latest.paidUntil,
+        askedAt: latest.askedAt,
+        refundedOrderIds: stored?.refundedOrderIds ?? [],
+      },
+      purchase.refundedOrderId,
+    );
+
+    const grants = [];
+    for (const userId of new Set([record.userId, stored?.userId])) {
+      if (!userId) continue;
+      const { docs } = await purchasesOf(transaction, userId);
+      const paid = docs.filter((other) => other.id !== id).map((other) => other.data().paidUntil);
+      if (userId === record.userId) paid.push(record.paidUntil);
+      grants.push(await prepareGrant(transaction, userId, paid));
+    }
+
+    transaction.set(purchases().doc(id), record);
+    for (const grant of grants) grant?.(askedAt);
+    return record;
+  });
+
+/** For deleting an account. What it bought can then be restored to another. Safe to repeat. */
+export const forgetPurchases = (userId: string) =>
+  transact(async (transaction) => {
+    for (const { ref } of (await purchasesOf(transaction, userId)).docs) transaction.delete(ref);
+    transaction.delete(buyers().doc(userId));
+  });
