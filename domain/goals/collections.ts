@@ -1,3 +1,7 @@
 import type { Collections } from '../records/collection';
+import { contributionSchema, goalSchema } from './goal';
 
-export const goalCollections = {} satisfies Collections;
+export const goalCollections = {
+  goals: { schema: goalSchema, writers: { users: 'owner', households: 'owner' } },
+  contributions: { schema: contributionSchema, writers: { users: 'owner', households: 'owner' } },
+} satisfies Collections;

@@ -1,3 +1,4 @@
 import type { Clock } from '../platform/clock';
+import { manageGoal } from './manageGoal';
 
-export const goalFunctions = (_services: Clock) => ({});
+export const goalFunctions = (clock: Clock) => ({ manageGoal: manageGoal(clock) });

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Direction } from '@/domain/goals/forms';
+import { useGoal, type GoalAddress, type GoalView } from '@/src/hooks/goals/useGoals';
+import { useManageGoal } from '@/src/hooks/goals/useManageGoal';
+import {
+  Button,
+  Header,
+  HStack,
+  LoadingScreen,
+  MissingScreen,
+  Notice,
+  RefusalNotice,
+  Screen,
+  Text,
+} from '../common';
+import { ContributionSheet } from './ContributionSheet';
+import { GoalHistory } from './GoalHistory';
+import { GoalMenu } from './GoalMenu';
+import { GoalSummary } from './GoalSummary';
+
+function GoalPage({ view }: { view: GoalView }) {
+  const { t } = useTranslation();
+  const manage = useManageGoal(view);
+  const [direction, setDirection] = useState<Direction | null>(null);
+  const { goal, couple, editable, takesContributions, saved, remaining } = view;
+  const partner = couple && { name: couple.partner.name };
+  const reopen = {
+    label: t('goals.reopen'),
+    busy: manage.pending,
+    onPress: () => manage.run('reopen'),
+  };
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={goal.name}
+          subtitle={partner ? t('goals.withPartner', partner) : t('common.onlyYou')}
+          trailing={editable && <GoalMenu view={view} manage={manage} />}
+        />
+      }
+      footer={
+        takesContributions && (
+          <HStack>
+            {saved > 0 && (
+              <Button
+                label={t('goals.contribution.withdraw')}
+                variant="secondary"
+                grow
+                onPress={() => setDirection('withdraw')}
+              />
+            )}
+            <Button label={t('goals.contribution.add')} grow onPress={() => setDirection('add')} />
+          </HStack>
+        )
+      }
+    >
+      <RefusalNotice refusal={manage.refusal} />
+      {couple?.ledger.archived ? (
+        <Notice tone="neutral" icon="lock-closed" message={t('goals.closed')} />
+      ) : (
+        goal.status === 'finished' && (
+          <Notice message={t('goals.isFinished')} action={editable ? reopen : undefined} />
+        )
+      )}
+      <GoalSummary view={view} />
+      {editable && takesContributions && remaining === 0 && (
+        <Button
+          label={t('goals.finish')}
+          icon="checkmark-done"
+          variant="secondary"
+          busy={manage.pending}
+          onPress={() => manage.run('finish')}
+        />
+      )}
+      <GoalHistory view={view} />
+      {partner && takesContributions && !editable && (
+        <Text variant="caption" color="quiet" align="center">
+          {t('goals.partnerOwns', partner)}
+        </Text>
+      )}
+      {direction && (
+        <ContributionSheet view={view} direction={direction} onClose={() => setDirection(null)} />
+      )}
+    </Screen>
+  );
+}
+
+export function GoalScreen(address: GoalAddress) {
+  const { view, loading } = useGoal(address);
+  if (loading) return <LoadingScreen />;
+  return view ? <GoalPage view={view} /> : <MissingScreen />;
+}
