@@ -139,6 +139,47 @@ service cloud.firestore {
       allow read: if request.auth != null;
     }
 
+    // The server makes, finishes, reopens and deletes goals, since the free tier counts them.
+    function isGoalEdit() {
+      return isOwnWrite() && isLive() && goalsShape(next()) && keeps(['status', 'currency', 'deletedAt']);
+    }
+
+    function isContributionTo(goal) {
+      return contributionsShape(next()) && next().amount != 0 && goal.status == 'active';
+    }
+
+    match /users/{userId} {
+      match /goals/{goalId} {
+        allow read: if isUser(userId);
+        allow update: if isUser(userId) && isGoalEdit();
+      }
+
+      match /contributions/{contributionId} {
+        allow read: if isUser(userId);
+        allow create, update: if ownsAccount(userId) && isOwnWrite()
+          && (isLive()
+            ? next().seat == null
+              && isContributionTo(get(/databases/$(database)/documents/users/$(userId)/goals/$(next().goalId)).data)
+            : isTombstone());
+      }
+    }
+
+    match /households/{householdId} {
+      match /goals/{goalId} {
+        allow read: if readsHousehold(householdId);
+        allow update: if writesHousehold(householdId) && isGoalEdit();
+      }
+
+      match /contributions/{contributionId} {
+        allow read: if readsHousehold(householdId);
+        allow create, update: if writesHousehold(householdId) && isOwnWrite()
+          && (isLive()
+            ? isUser(household(householdId).seats[next().seat].userId)
+              && isContributionTo(get(/databases/$(database)/documents/households/$(householdId)/goals/$(next().goalId)).data)
+            : isTombstone());
+      }
+    }
+
     match /households/{householdId} {
       allow read: if request.auth != null && request.auth.uid in resource.data.memberIds;
 
@@ -182,8 +223,40 @@ service cloud.firestore {
       }
     }
 
+    match /users/{userId} {
+      match /accounts/{accountId} {
+        allow read: if isUser(userId);
+        allow create, update: if ownsAccount(userId) && isOwnWrite()
+          && (isLive() ? accountsShape(next()) : isTombstone());
+      }
+
+      match /snapshots/{month} {
+        allow read: if isUser(userId);
+        allow create, update: if ownsAccount(userId) && isOwnWrite() && isLive()
+          && snapshotsShape(next()) && month.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])');
+      }
+    }
+
     match /users/{userId}/notices/{noticeId} {
       allow read: if isUser(userId);
+    }
+
+    match /users/{userId}/recurringRules/{ruleId} {
+      function isPrivateRule(d) {
+        return ownsOpenLedger(userId, d.ledgerId) && recurringRulesShape(d)
+          && d.paidBy == null && d.split == null
+          && isSoundEntry(d, privateLedger(userId, d.ledgerId).currency);
+      }
+
+      allow read: if isUser(userId);
+      allow create, update: if isOwnWrite()
+        && (isLive() ? isPrivateRule(next()) : isTombstone() && ownsAccount(userId));
+    }
+
+    match /households/{householdId}/recurringRules/{ruleId} {
+      allow read: if readsHousehold(householdId);
+      allow create, update: if writesHousehold(householdId) && isOwnWrite()
+        && (isLive() ? recurringRulesShape(next()) && isSharedEntry(next(), householdId) : isTombstone());
     }
 
     match /trips/{tripId} {
@@ -252,6 +325,15 @@ service cloud.firestore {
         && d.months is list && d.months.size() <= 120 && d.months.join(' ').matches('(((19|20|21)[0-9]{2}-(0[1-9]|1[0-2]))( ((19|20|21)[0-9]{2}-(0[1-9]|1[0-2])))*)?') && d.months.join('').matches('[^ ]*');
     }
 
+    function accountsShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['type', 'name', 'balance', 'currency', 'typedRate']))
+        && d.type in ['investment', 'bank', 'cash', 'creditCard', 'loan']
+        && d.name is string && d.name.size() >= 1 && d.name.size() <= 40
+        && d.balance is int && d.balance >= -9999999999999 && d.balance <= 9999999999999
+        && d.currency.matches('[A-Z]{3}')
+        && (d.typedRate == null || d.typedRate.keys().hasOnly(['to', 'rate']) && d.typedRate.to.matches('[A-Z]{3}') && d.typedRate.rate.matches('[0-9]{1,14}([.][0-9]{1,20})?'));
+    }
+
     function budgetsShape(d) {
       return d.keys().hasOnly(envelopeKeys().concat(['ledgerId', 'categoryId', 'from', 'limit', 'rollover']))
         && d.ledgerId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
@@ -270,6 +352,15 @@ service cloud.firestore {
         && d.order is int && d.order >= 0 && d.order <= 1000000
         && d.forIncome is bool
         && (d.mergedInto == null || d.mergedInto.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'));
+    }
+
+    function contributionsShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['goalId', 'amount', 'date', 'note', 'seat']))
+        && d.goalId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+        && d.amount is int && d.amount >= -9999999999999 && d.amount <= 9999999999999
+        && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && d.note is string && d.note.size() <= 140
+        && (d.seat == null || d.seat in ['a', 'b']);
     }
 
     function entriesShape(d) {
@@ -291,6 +382,17 @@ service cloud.firestore {
         && (d.recurringId == null || d.recurringId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
         && (d.importId == null || d.importId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
         && (d.receiptPath == null || d.receiptPath is string && d.receiptPath.size() <= 200);
+    }
+
+    function goalsShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['name', 'icon', 'hue', 'target', 'currency', 'dueDate', 'status']))
+        && d.name is string && d.name.size() >= 1 && d.name.size() <= 40
+        && d.icon.matches('[a-z0-9-]{1,40}')
+        && d.hue in ['blue', 'green', 'coral', 'amber', 'teal', 'violet', 'pink', 'slate']
+        && d.target is int && d.target >= 1 && d.target <= 9999999999999
+        && d.currency.matches('[A-Z]{3}')
+        && (d.dueDate == null || d.dueDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
+        && d.status in ['active', 'finished'];
     }
 
     function ledgersShape(d) {
@@ -330,12 +432,40 @@ service cloud.firestore {
         && d.readUpTo is int && d.readUpTo >= 0;
     }
 
+    function recurringRulesShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['amount', 'currency', 'amountHome', 'fxRate', 'rateDate', 'rateSource', 'ledgerId', 'categoryId', 'paidBy', 'split', 'kind', 'payee', 'interval', 'anchorDay', 'nextDate', 'endDate', 'active']))
+        && d.amount is int && d.amount >= -9999999999999 && d.amount <= 9999999999999
+        && d.currency.matches('[A-Z]{3}')
+        && d.amountHome is int && d.amountHome >= -9999999999999 && d.amountHome <= 9999999999999
+        && d.fxRate.matches('[0-9]{1,14}([.][0-9]{1,20})?')
+        && (d.rateDate == null || d.rateDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
+        && d.rateSource in ['same', 'table', 'pending', 'typed', 'charged']
+        && d.ledgerId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+        && d.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+        && (d.paidBy == null || d.paidBy in ['a', 'b', 'joint'])
+        && (d.split == null || d.split.keys().hasOnly(['mode', 'shareA']) && d.split.mode in ['equal', 'percent', 'income', 'exact'] && d.split.shareA is int && d.split.shareA >= 0 && d.split.shareA <= 9999999999999)
+        && d.kind in ['expense', 'income']
+        && d.payee is string && d.payee.size() >= 1 && d.payee.size() <= 120
+        && d.interval in ['weekly', 'fortnightly', 'monthly', 'yearly']
+        && d.anchorDay is int && d.anchorDay >= 1 && d.anchorDay <= 31
+        && d.nextDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && (d.endDate == null || d.endDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
+        && d.active is bool;
+    }
+
     function repaymentsShape(d) {
       return d.keys().hasOnly(envelopeKeys().concat(['from', 'to', 'amount', 'sequence']))
         && d.from.matches('p[0-9]{3}')
         && d.to.matches('p[0-9]{3}')
         && d.amount is int && d.amount >= 1 && d.amount <= 9999999999999
         && d.sequence is int && d.sequence >= 1;
+    }
+
+    function snapshotsShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['currency', 'assets', 'liabilities']))
+        && d.currency.matches('[A-Z]{3}')
+        && d.assets is int
+        && d.liabilities is int;
     }
 
     function streakShape(d) {
