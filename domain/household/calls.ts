@@ -26,6 +26,13 @@ export const editHouseholdCall = defineCall(
   envelopeSchema.extend({ id: idSchema, syncedAt: z.number() }).loose(),
 );
 
+/** What either partner decides alone: whether their income may be used, and whether to stay. */
+export const changeMembershipCall = defineCall(
+  'changeMembership',
+  inHousehold.extend({ action: z.enum(['consent', 'withdraw', 'unlink']) }),
+  nothing,
+);
+
 /** Names each month with the balance that the person saw. */
 export const settleCall = defineCall(
   'settle',

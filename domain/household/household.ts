@@ -26,3 +26,6 @@ export type Household = Stored<z.infer<typeof householdSchema>>;
 
 export const seatOf = (household: Household, userId: string): Seat =>
   household.seats.a.userId === userId ? 'a' : 'b';
+
+/** The id of the one record that a seat may have about something: a reaction, a fix or a tick. */
+export const seatRecordId = (subjectId: string, seat: Seat): string => `${subjectId}_${seat}`;

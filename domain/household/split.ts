@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
-import { MAX_AMOUNT, type Amount } from '../values/money';
+import { MAX_AMOUNT, roundAmount, type Amount } from '../values/money';
 
 /** A place in a household. Records name seats, not people, so they outlive a deleted account. */
 export const seatSchema = z.enum(['a', 'b']);
@@ -37,6 +37,14 @@ export function splitFor(setting: SplitSetting, incomeShareA: number | null): Sp
     return { mode: 'income', shareA: incomeShareA };
   }
   return EQUAL_SPLIT;
+}
+
+/** Seat A's share of two incomes that are in one currency. */
+export function shareByIncome(incomeA: Amount, incomeB: Amount): number {
+  const both = incomeA + incomeB;
+  return both === 0
+    ? EQUAL_SPLIT.shareA
+    : roundAmount(new Big(incomeA).times(WHOLE_SHARE).div(both));
 }
 
 /** Turns seat A's part of a whole into the given seat's part, and back. */

@@ -7,7 +7,10 @@ import { ONLY } from '@/domain/records/envelope';
 import { householdSpace } from '@/domain/records/space';
 import type { InputOf } from '@/domain/server/call';
 import { Refusal } from '@/domain/server/refusal';
+import { jointChange } from '../activity/jointChange';
+import { logEvent } from '../activity/logEvent';
 import { callable } from '../platform/callable';
+import type { Clock } from '../platform/clock';
 import { records, transact } from '../platform/records';
 import { readActiveHousehold } from './membership';
 
@@ -41,7 +44,7 @@ function checkedFields({
   return checked.data;
 }
 
-export const editHousehold = () =>
+export const editHousehold = (clock: Clock) =>
   callable(editHouseholdCall, (input, userId) => {
     const space = householdSpace(input.householdId);
     const edit = { ...input, space, fields: checkedFields(input), deleted: false };
@@ -51,6 +54,8 @@ export const editHousehold = () =>
       const household = await readActiveHousehold(input.householdId, userId, transaction);
       const stored = await collection.get(edit.recordId, transaction);
       if (stored && judgeEdit(stored, edit) !== 'apply') return stored;
+      const what = await jointChange(transaction, household, edit);
+      if (what) logEvent(transaction, household, { userId, now: clock.now() }, what);
       return collection.put(transaction, applyEdit(stored, edit, household.id));
     });
   });

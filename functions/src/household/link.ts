@@ -5,6 +5,7 @@ import { plusFrom } from '@/domain/plus/entitlement';
 import { ROOT } from '@/domain/records/space';
 import { Refusal } from '@/domain/server/refusal';
 import { readProfile, readStanding, updateStanding } from '../account/standing';
+import { logEvent } from '../activity/logEvent';
 import { codeNotFound, invites, type Invite } from '../invites/invite';
 import { createStarterCategories } from '../ledgers/newLedger';
 import { records } from '../platform/records';
@@ -62,6 +63,12 @@ export async function linkPartners(
   createStarterCategories(transaction, householdLedger(household), setup, by);
   updateStanding(transaction, inviter, { householdId, ...plusFrom(joiner) }, now);
   updateStanding(transaction, joiner, { householdId, ...plusFrom(inviter) }, now);
+  logEvent(
+    transaction,
+    household,
+    { userId: joinerId, now },
+    { type: 'membership', action: 'linked' },
+  );
   for (const { ref } of theirCodes.docs) transaction.update(ref, { usedAt: now });
   return householdId;
 }

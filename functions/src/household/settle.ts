@@ -1,10 +1,11 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { monthBalance, sharedTotalsOf } from '@/domain/household/balance';
+import { monthBalance, sharedTotalsOf, type SettlementFields } from '@/domain/household/balance';
 import { settleCall, undoSettlementCall } from '@/domain/household/calls';
 import { fieldsOf, isLive } from '@/domain/records/envelope';
 import { householdSpace, type Space } from '@/domain/records/space';
 import { Refusal } from '@/domain/server/refusal';
 import type { Month } from '@/domain/values/day';
+import { logEvent } from '../activity/logEvent';
 import { callable } from '../platform/callable';
 import type { Clock } from '../platform/clock';
 import { records, transact } from '../platform/records';
@@ -29,7 +30,7 @@ async function readMonth(transaction: Transaction, space: Space, month: Month) {
 export const settle = (clock: Clock) =>
   callable(settleCall, ({ householdId, balances: seen }, userId) =>
     transact(async (transaction) => {
-      await readActiveHousehold(householdId, userId, transaction);
+      const household = await readActiveHousehold(householdId, userId, transaction);
       const space = householdSpace(householdId);
       const months = await Promise.all(
         seen.map(({ month }) => readMonth(transaction, space, month)),
@@ -41,12 +42,22 @@ export const settle = (clock: Clock) =>
         throw new Refusal('balanceChanged');
       }
 
+      const now = clock.now();
       for (const { nextId, month, owedToA } of open) {
-        records(space, 'settlements').create(
+        const payment: SettlementFields = {
+          month,
+          from: owedToA > 0 ? 'b' : 'a',
+          amount: Math.abs(owedToA),
+        };
+        records(space, 'settlements').create(transaction, nextId, payment, {
+          ownerId: householdId,
+          now,
+        });
+        logEvent(
           transaction,
-          nextId,
-          { month, from: owedToA > 0 ? 'b' : 'a', amount: Math.abs(owedToA) },
-          { ownerId: householdId, now: clock.now() },
+          household,
+          { userId, now },
+          { type: 'settlement', action: 'settled', ...payment },
         );
       }
       return { settlementIds: open.map(({ nextId }) => nextId) };
@@ -56,14 +67,24 @@ export const settle = (clock: Clock) =>
 export const undoSettlement = (clock: Clock) =>
   callable(undoSettlementCall, ({ householdId, settlementIds }, userId) =>
     transact(async (transaction) => {
-      await readActiveHousehold(householdId, userId, transaction);
+      const household = await readActiveHousehold(householdId, userId, transaction);
       const settlements = records(householdSpace(householdId), 'settlements');
-      const stored = await Promise.all(settlementIds.map((id) => settlements.get(id, transaction)));
+      const stored = await Promise.all(
+        [...new Set(settlementIds)].map((id) => settlements.get(id, transaction)),
+      );
+      const now = clock.now();
       for (const settlement of stored) {
         if (!settlement) throw new Refusal('notFound');
+        if (!isLive(settlement)) continue;
+        const payment = fieldsOf(settlement);
         // It keeps its month, so that its sequence number is never used again.
-        if (isLive(settlement))
-          settlements.remove(transaction, settlement, clock.now(), fieldsOf(settlement));
+        settlements.remove(transaction, settlement, now, payment);
+        logEvent(
+          transaction,
+          household,
+          { userId, now },
+          { type: 'settlement', action: 'undone', ...payment },
+        );
       }
       return null;
     }),

@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { changedAspects, type EntryAspect, type EntryFacts } from '../activity/entryChange';
+import { payerSchema, seatSchema, splitSchema } from '../household/split';
+import { entryFieldsSchema, entrySchema, type Entry, type EntryFields } from '../ledger/entry';
+import { fieldsOf, versionOf, type Stored } from '../records/envelope';
+import { convert } from '../values/conversion';
+import { currencySchema } from '../values/currency';
+import { daySchema, monthOf, monthSchema } from '../values/day';
+import { negate, positiveAmountSchema, type Amount } from '../values/money';
+import { idSchema } from '../values/text';
+import { reactionSchema } from './reaction';
+
+/** Null leaves a field alone, so that accepting undoes none of the author's own later edits. */
+export const suggestionSchema = z.strictObject({
+  /** Where to look for the entry. */
+  month: monthSchema,
+  /** The entry's currency at the time, which `size` and an exact split are counted in. */
+  currency: currencySchema,
+  size: positiveAmountSchema.nullable(),
+  payee: entryFieldsSchema.shape.payee.nullable(),
+  date: daySchema.nullable(),
+  categoryId: idSchema.nullable(),
+  paidBy: payerSchema.nullable(),
+  split: splitSchema.nullable(),
+  message: reactionSchema.shape.note,
+});
+export type Suggestion = z.infer<typeof suggestionSchema>;
+
+/** One person's side of a fix: the partner's holds the suggestion, and the author's the answer. */
+export const fixSchema = z.strictObject({
+  entryId: idSchema,
+  seat: seatSchema,
+  suggestion: suggestionSchema.nullable(),
+  /** `to` is the version that was answered, so a new suggestion is open again. */
+  answer: z.strictObject({ to: idSchema, accepted: z.boolean() }).nullable(),
+});
+type FixSide = Stored<z.infer<typeof fixSchema>>;
+
+/** Joins the two sides that one entry may have. */
+export function fixFrom(sides: readonly FixSide[]) {
+  const asking = sides.find(({ suggestion }) => suggestion);
+  const version = versionOf(asking);
+  if (!asking?.suggestion || !version) return null;
+  const answer = sides.find((side) => side.answer?.to === version)?.answer;
+  const { entryId, seat, suggestion } = asking;
+  const status = !answer ? 'open' : answer.accepted ? 'accepted' : 'declined';
+  return { entryId, seat, suggestion, version, status } as const;
+}
+export type Fix = NonNullable<ReturnType<typeof fixFrom>>;
+
+/** An entry's amounts at another size, in the same direction and at the same rate. */
+export function resized(entry: EntryFields, size: Amount, ledgerCurrency: string) {
+  const { currency, fxRate } = entry;
+  const amount = entry.amount < 0 ? negate(size) : size;
+  const amountHome =
+    amount === entry.amount ? entry.amountHome : convert(amount, currency, ledgerCurrency, fxRate);
+  return { amount, currency, amountHome };
+}
+
+/** Null when `wanted` is no different from the entry. */
+export function suggestionFor(
+  entry: EntryFacts,
+  wanted: EntryFacts,
+  message: string,
+): Suggestion | null {
+  const changed = changedAspects(entry, wanted);
+  if (changed.length === 0) return null;
+  const ifChanged = <Value>(aspect: EntryAspect, value: Value) =>
+    changed.includes(aspect) ? value : null;
+  return {
+    month: monthOf(entry.date),
+    currency: entry.currency,
+    size: ifChanged('amount', Math.abs(wanted.amount)),
+    payee: ifChanged('payee', wanted.payee),
+    date: ifChanged('date', wanted.date),
+    categoryId: ifChanged('category', wanted.categoryId),
+    paidBy: ifChanged('paidBy', wanted.paidBy),
+    split: ifChanged('split', wanted.split),
+    message,
+  };
+}
+
+/** The entry with a suggestion taken in, or null if it has since changed too much to take it. */
+export function withFix(entry: Entry, suggestion: Suggestion, ledgerCurrency: string) {
+  const { currency, size, payee, date, categoryId, paidBy, split } = suggestion;
+  if (currency !== entry.currency) return null;
+  const fixed = entrySchema.safeParse({
+    ...fieldsOf(entry),
+    ...(size !== null && resized(entry, size, ledgerCurrency)),
+    payee: payee ?? entry.payee,
+    date: date ?? entry.date,
+    categoryId: categoryId ?? entry.categoryId,
+    paidBy: paidBy ?? entry.paidBy,
+    split: split ?? entry.split,
+  });
+  return fixed.data ?? null;
+}
