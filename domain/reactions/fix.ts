@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { changedAspects, type EntryAspect, type EntryFacts } from '../activity/entryChange';
+import { convertInForm } from '../fx/formRate';
 import { payerSchema, seatSchema, splitSchema } from '../household/split';
 import { entryFieldsSchema, entrySchema, type Entry, type EntryFields } from '../ledger/entry';
 import { fieldsOf, versionOf, type Stored } from '../records/envelope';
-import { convert } from '../values/conversion';
 import { currencySchema } from '../values/currency';
 import { daySchema, monthOf, monthSchema } from '../values/day';
 import { negate, positiveAmountSchema, type Amount } from '../values/money';
@@ -48,13 +48,11 @@ export function fixFrom(sides: readonly FixSide[]) {
 }
 export type Fix = NonNullable<ReturnType<typeof fixFrom>>;
 
-/** An entry's amounts at another size, in the same direction and at the same rate. */
-export function resized(entry: EntryFields, size: Amount, ledgerCurrency: string) {
-  const { currency, fxRate } = entry;
+/** An entry's amounts at another size, in the same direction, as its own form would give them. */
+export function resized(entry: EntryFields, size: Amount, homeCurrency: string, date = entry.date) {
+  const earlier = { ...entry, homeCurrency };
   const amount = entry.amount < 0 ? negate(size) : size;
-  const amountHome =
-    amount === entry.amount ? entry.amountHome : convert(amount, currency, ledgerCurrency, fxRate);
-  return { amount, currency, amountHome };
+  return convertInForm({ ...earlier, amount, date }, earlier, null);
 }
 
 /** Null when `wanted` is no different from the entry. */
@@ -83,10 +81,11 @@ export function suggestionFor(
 /** The entry with a suggestion taken in, or null if it has since changed too much to take it. */
 export function withFix(entry: Entry, suggestion: Suggestion, ledgerCurrency: string) {
   const { currency, size, payee, date, categoryId, paidBy, split } = suggestion;
-  if (currency !== entry.currency) return null;
+  const money = resized(entry, size ?? Math.abs(entry.amount), ledgerCurrency, date ?? entry.date);
+  if (!money || currency !== entry.currency) return null;
   const fixed = entrySchema.safeParse({
     ...fieldsOf(entry),
-    ...(size !== null && resized(entry, size, ledgerCurrency)),
+    ...money,
     payee: payee ?? entry.payee,
     date: date ?? entry.date,
     categoryId: categoryId ?? entry.categoryId,
