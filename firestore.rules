@@ -85,6 +85,28 @@ service cloud.firestore {
       }
     }
 
+    match /households/{householdId} {
+      match /listItems/{id} {
+        allow read: if readsHousehold(householdId);
+        allow create, update: if removesOwnShared(householdId)
+          || writesFromOwnSeat(householdId) && listItemsShape(next()) && isFiledByDate(next());
+      }
+
+      // Each person has their own tick on an item, so nobody writes the other's documents.
+      // The item is not looked up: clearing a long list would pass a batch's 20 look-ups.
+      match /ticks/{id} {
+        allow read: if readsHousehold(householdId);
+        allow create, update: if writesFromOwnSeat(householdId) && ticksShape(next())
+          && isFiledByDate(next()) && id == next().itemId + '_' + next().seat;
+      }
+
+      match /countdowns/{id} {
+        allow read: if readsHousehold(householdId);
+        allow create, update: if removesOwnShared(householdId)
+          || writesFromOwnSeat(householdId) && countdownsShape(next());
+      }
+    }
+
     function isSoundEntry(d, ledgerCurrency) {
       return isCategoryOf(d.ledgerId, d.categoryId)
         && (d.amount < 0
@@ -180,12 +202,23 @@ service cloud.firestore {
       }
     }
 
+    // A member's own record, which names the seat that they sit in.
+    function writesFromOwnSeat(householdId) {
+      return writesHousehold(householdId) && isOwnWrite() && isLive()
+        && isUser(household(householdId).seats[next().seat].userId);
+    }
+
+    // It has to exist, or a tombstone could take an id that is meant for the partner.
+    function removesOwnShared(householdId) {
+      return isTombstone() && resource != null && writesHousehold(householdId) && isOwnWrite();
+    }
+
     match /households/{householdId} {
       allow read: if request.auth != null && request.auth.uid in resource.data.memberIds;
 
       // Held jointly, so written only by functions.
       match /{collection}/{id} {
-        allow read: if collection in ['categories', 'budgets', 'splitSetting', 'settlements']
+        allow read: if collection in ['categories', 'budgets', 'splitSetting', 'settlements', 'activity']
           && readsHousehold(householdId);
       }
     }
@@ -239,6 +272,37 @@ service cloud.firestore {
 
     match /users/{userId}/notices/{noticeId} {
       allow read: if isUser(userId);
+    }
+
+    match /households/{householdId} {
+      function entryInQuestion() {
+        return get(/databases/$(database)/documents/households/$(householdId)/entries/$(next().entryId)).data;
+      }
+
+      // The id allows each person one for each entry.
+      function isOwnSayOnEntry(id) {
+        return writesFromOwnSeat(householdId) && id == next().entryId + '_' + next().seat
+          && entryInQuestion().ownerId != null;
+      }
+
+      match /reactions/{id} {
+        allow read: if readsHousehold(householdId);
+        allow create, update: if removesOwnShared(householdId)
+          || isOwnSayOnEntry(id) && reactionsShape(next());
+      }
+
+      match /fixes/{id} {
+        function isOwnSide(d) {
+          return isUser(entryInQuestion().ownerId)
+            ? d.suggestion == null && d.answer != null
+            : d.answer == null
+              && (d.suggestion.categoryId == null || isCategoryOf(householdId, d.suggestion.categoryId));
+        }
+
+        allow read: if readsHousehold(householdId);
+        allow create, update: if removesOwnShared(householdId)
+          || isOwnSayOnEntry(id) && fixesShape(next()) && isOwnSide(next());
+      }
     }
 
     match /users/{userId}/recurringRules/{ruleId} {
@@ -363,6 +427,15 @@ service cloud.firestore {
         && (d.seat == null || d.seat in ['a', 'b']);
     }
 
+    function countdownsShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['seat', 'title', 'date', 'yearly', 'picture']))
+        && d.seat in ['a', 'b']
+        && d.title is string && d.title.size() >= 1 && d.title.size() <= 40
+        && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && d.yearly is bool
+        && d.picture in ['rings', 'balloons', 'plane'];
+    }
+
     function entriesShape(d) {
       return d.keys().hasOnly(envelopeKeys().concat(['amount', 'currency', 'amountHome', 'fxRate', 'rateDate', 'rateSource', 'ledgerId', 'kind', 'date', 'payee', 'categoryId', 'note', 'paidBy', 'split', 'recurringId', 'importId', 'receiptPath']))
         && d.amount is int && d.amount >= -9999999999999 && d.amount <= 9999999999999
@@ -382,6 +455,14 @@ service cloud.firestore {
         && (d.recurringId == null || d.recurringId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
         && (d.importId == null || d.importId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
         && (d.receiptPath == null || d.receiptPath is string && d.receiptPath.size() <= 200);
+    }
+
+    function fixesShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['entryId', 'seat', 'suggestion', 'answer']))
+        && d.entryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+        && d.seat in ['a', 'b']
+        && (d.suggestion == null || d.suggestion.keys().hasOnly(['month', 'currency', 'size', 'payee', 'date', 'categoryId', 'paidBy', 'split', 'message']) && d.suggestion.month.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])') && d.suggestion.currency.matches('[A-Z]{3}') && (d.suggestion.size == null || d.suggestion.size is int && d.suggestion.size >= 1 && d.suggestion.size <= 9999999999999) && (d.suggestion.payee == null || d.suggestion.payee is string && d.suggestion.payee.size() <= 120) && (d.suggestion.date == null || d.suggestion.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')) && (d.suggestion.categoryId == null || d.suggestion.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')) && (d.suggestion.paidBy == null || d.suggestion.paidBy in ['a', 'b', 'joint']) && (d.suggestion.split == null || d.suggestion.split.keys().hasOnly(['mode', 'shareA']) && d.suggestion.split.mode in ['equal', 'percent', 'income', 'exact'] && d.suggestion.split.shareA is int && d.suggestion.split.shareA >= 0 && d.suggestion.split.shareA <= 9999999999999) && d.suggestion.message is string && d.suggestion.message.size() <= 140)
+        && (d.answer == null || d.answer.keys().hasOnly(['to', 'accepted']) && d.answer.to.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}') && d.answer.accepted is bool);
     }
 
     function goalsShape(d) {
@@ -405,6 +486,16 @@ service cloud.firestore {
         && d.archived is bool;
     }
 
+    function listItemsShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['list', 'seat', 'text', 'price', 'order', 'date']))
+        && d.list in ['shopping', 'todo', 'wishlist']
+        && d.seat in ['a', 'b']
+        && d.text is string && d.text.size() >= 1 && d.text.size() <= 120
+        && (d.price == null || d.price is int && d.price >= 1 && d.price <= 9999999999999)
+        && d.order is int && d.order >= 0
+        && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+    }
+
     function poolContributionsShape(d) {
       return d.keys().hasOnly(envelopeKeys().concat(['amount', 'currency', 'amountHome', 'fxRate', 'rateDate', 'rateSource', 'date', 'from']))
         && d.amount is int && d.amount >= 1 && d.amount <= 9999999999999
@@ -425,6 +516,14 @@ service cloud.firestore {
         && d.biometric is bool
         && d.maskWidget is bool
         && d.billReminders is bool;
+    }
+
+    function reactionsShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['entryId', 'seat', 'emoji', 'note']))
+        && d.entryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+        && d.seat in ['a', 'b']
+        && (d.emoji == null || d.emoji in ['❤️', '👍', '😋', '🎉', '😅', '🤔'])
+        && d.note is string && d.note.size() <= 140;
     }
 
     function readMarksShape(d) {
@@ -494,6 +593,15 @@ service cloud.firestore {
         && (d.importId == null || d.importId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
         && (d.receiptPath == null || d.receiptPath is string && d.receiptPath.size() <= 200)
         && d.entryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}');
+    }
+
+    function ticksShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['itemId', 'seat', 'state', 'after', 'date']))
+        && d.itemId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+        && d.seat in ['a', 'b']
+        && d.state in ['open', 'done', 'cleared']
+        && (d.after == null || d.after.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
+        && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
     }
 
     function tripExpensesShape(d) {
