@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { effectsOf, mostTelling, type Spending } from '@/domain/budgets/effect';
-import { thresholdReached } from '@/domain/budgets/thresholds';
 import { budgetMonthOf } from '@/domain/ledger/budgetMonth';
 import { isSpending } from '@/domain/ledger/entry';
 import type { Ledger } from '@/domain/ledger/ledger';
@@ -9,6 +8,7 @@ import { useFormat } from '@/src/hooks/common/useFormat';
 import { useCategories } from '@/src/hooks/ledger/useCategories';
 import { useBudgetMonth } from '@/src/hooks/ledger/useTotals';
 import { Text } from '../common';
+import { standingLook } from './standingLook';
 
 interface BudgetHintProps {
   ledger: Ledger;
@@ -39,11 +39,7 @@ export function BudgetHint({ ledger, entry, replaced }: BudgetHintProps) {
   return (
     <Text testID="budget-hint" variant="secondary" color="quiet" numberOfLines={2}>
       {sentence.slice(0, amountAt)}
-      <Text
-        variant="secondary"
-        weight="semibold"
-        color={after.left < 0 ? 'danger' : thresholdReached(after) ? 'warning' : 'positive'}
-      >
+      <Text variant="secondary" weight="semibold" color={standingLook(after).alarm ?? 'positive'}>
         {amount}
       </Text>
       {sentence.slice(amountAt + amount.length)}

@@ -5,14 +5,17 @@ import { useToday } from '@/src/hooks/common/useToday';
 import { useCurrentLedger } from '@/src/hooks/ledger/useLedgers';
 import { useStreak } from '@/src/hooks/ledger/useStreak';
 import { useProfile } from '@/src/hooks/session/useProfile';
-import { MonthlyBudgetSheet } from '../budgets/MonthlyBudgetSheet';
+import { LimitSheet } from '../budgets/LimitSheet';
 import { Badge, Screen, TabHeader } from '../common';
 import { AddEntryButton } from '../ledger/AddEntryButton';
+import { NoticesButton } from '../notices/NoticesButton';
+import { AdSlot } from '../plus/AdSlot';
 import { CategoryDonut } from './CategoryDonut';
 import { LatestEntries } from './LatestEntries';
 import { CARD_HEIGHT } from './LedgerCard';
 import { LedgerCarousel } from './LedgerCarousel';
 import { PinnedSummary } from './PinnedSummary';
+import { PressingLimits } from './PressingLimits';
 
 function Greeting() {
   const { t } = useTranslation();
@@ -22,12 +25,16 @@ function Greeting() {
       title={t('home.greeting', { name: useProfile().displayName })}
       subtitle={useFormat().day(useToday(), 'weekday')}
       trailing={
-        <Badge
-          large
-          icon="flame"
-          tone={streak > 0 ? 'warning' : 'neutral'}
-          label={t('home.streak', { count: streak })}
-        />
+        <>
+          {' '}
+          <Badge
+            large
+            icon="flame"
+            tone={streak > 0 ? 'warning' : 'neutral'}
+            label={t('home.streak', { count: streak })}
+          />
+          <NoticesButton />
+        </>
       }
     />
   );
@@ -56,8 +63,12 @@ export function HomeScreen() {
         onOpen={() => setBudgeting(true)}
       />
       <CategoryDonut ledger={ledger} />
+      <PressingLimits ledger={ledger} />
       <LatestEntries ledger={ledger} />
-      {budgeting && <MonthlyBudgetSheet ledger={ledger} onClose={() => setBudgeting(false)} />}
+      <AdSlot />
+      {budgeting && (
+        <LimitSheet ledger={ledger} category={null} onClose={() => setBudgeting(false)} />
+      )}
     </Screen>
   );
 }

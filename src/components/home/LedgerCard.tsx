@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { wholePercentUsed } from '@/domain/budgets/thresholds';
 import type { Ledger } from '@/domain/ledger/ledger';
-import { LEDGER_FILLS } from '@/src/constants/colors';
+import { daysBetween } from '@/domain/values/day';
 import { RADIUS } from '@/src/constants/theme';
-import { useMonthlyBudget } from '@/src/hooks/budgets/useMonthlyBudget';
+import { useBudgetStanding } from '@/src/hooks/budgets/useBudgetStanding';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { themedStyles, useTheme } from '@/src/hooks/common/useTheme';
+import { useToday } from '@/src/hooks/common/useToday';
 import { useCouple } from '@/src/hooks/household/useCouple';
 import { ledgerName } from '@/src/hooks/ledger/useLedgers';
+import { useBudgetMonth } from '@/src/hooks/ledger/useTotals';
 import { Badge, HStack, Icon, Money, ProgressBar, Text, Touchable, VStack } from '../common';
 import { LEDGER_LOOKS } from '../ledger/ledgerLooks';
 
@@ -22,9 +25,12 @@ interface LedgerCardProps {
 
 export function LedgerCard({ ledger, width, chosen, onPress }: LedgerCardProps) {
   const { t } = useTranslation();
-  const [styles, format, { colors }] = [useStyles(), useFormat(), useTheme()];
+  const [styles, format, { colors, fills }] = [useStyles(), useFormat(), useTheme()];
   const couple = useCouple(ledger.id);
-  const { spent, limit, monthName, daysToGo } = useMonthlyBudget(ledger);
+  const { spent, total, range } = useBudgetStanding(ledger);
+  const { name: monthName } = useBudgetMonth(ledger);
+  const daysToGo = daysBetween(useToday(), range.last);
+  const limit = total?.limit ?? null;
   const { currency } = ledger;
   const name = ledgerName(ledger);
 
@@ -34,11 +40,7 @@ export function LedgerCard({ ledger, width, chosen, onPress }: LedgerCardProps) 
       aria-label={chosen ? undefined : t('home.switchTo', { ledger: name })}
       onPress={onPress}
       pressedStyle={styles.pressed}
-      style={[
-        styles.card,
-        !chosen && styles.aside,
-        { width, backgroundColor: LEDGER_FILLS[ledger.kind] },
-      ]}
+      style={[styles.card, !chosen && styles.aside, { width, backgroundColor: fills[ledger.kind] }]}
     >
       <View style={[styles.ring, styles.upperRing]} />
       <View style={[styles.ring, styles.lowerRing]} />
@@ -94,7 +96,7 @@ export function LedgerCard({ ledger, width, chosen, onPress }: LedgerCardProps) 
           <Text variant="caption" weight={limit ? 'regular' : 'semibold'} color="onFill">
             {limit
               ? t('home.usedOf', {
-                  percent: format.percent(spent / limit),
+                  percent: format.percent(wholePercentUsed({ spent, limit }) / 100),
                   limit: format.money(limit, currency, { trim: true }),
                 })
               : t('home.setBudget')}

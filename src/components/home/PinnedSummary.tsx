@@ -1,20 +1,21 @@
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import type { Ledger } from '@/domain/ledger/ledger';
-import { LEDGER_FILLS } from '@/src/constants/colors';
 import { DURATION, GUTTER, RADIUS, SHADOW } from '@/src/constants/theme';
-import { useMonthlyBudget } from '@/src/hooks/budgets/useMonthlyBudget';
+import { useBudgetStanding } from '@/src/hooks/budgets/useBudgetStanding';
 import { useFormat } from '@/src/hooks/common/useFormat';
+import { useTheme } from '@/src/hooks/common/useTheme';
 import { ledgerName } from '@/src/hooks/ledger/useLedgers';
 import { HStack, Icon, Text } from '../common';
 import { LEDGER_LOOKS } from '../ledger/ledgerLooks';
 
 /** Takes the ledger card's place once that has scrolled away. */
 export function PinnedSummary({ ledger }: { ledger: Ledger }) {
-  const { spent } = useMonthlyBudget(ledger);
+  const { spent } = useBudgetStanding(ledger);
+  const { fills } = useTheme();
   return (
     <Animated.View aria-hidden entering={FadeIn.duration(DURATION.quick)} style={styles.pinned}>
-      <HStack style={[styles.bar, { backgroundColor: LEDGER_FILLS[ledger.kind] }]}>
+      <HStack style={[styles.bar, { backgroundColor: fills[ledger.kind] }]}>
         <Icon name={LEDGER_LOOKS[ledger.kind].icon} size={16} color="onFill" />
         <Text weight="semibold" color="onFill" numberOfLines={1} grow>
           {ledgerName(ledger)}

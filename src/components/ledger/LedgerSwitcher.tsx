@@ -1,9 +1,10 @@
+import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Ledger } from '@/domain/ledger/ledger';
 import { useTheme } from '@/src/hooks/common/useTheme';
 import { ledgerName, useOpenLedgers } from '@/src/hooks/ledger/useLedgers';
-import { Chip, IconTile, OptionSheet } from '../common';
+import { Button, Chip, IconTile, OptionSheet } from '../common';
 import { LEDGER_LOOKS } from './ledgerLooks';
 
 export function LedgerSwitcher({
@@ -14,7 +15,7 @@ export function LedgerSwitcher({
   onChange(ledger: Ledger): void;
 }) {
   const { t } = useTranslation();
-  const [ledgers, { hues }] = [useOpenLedgers(), useTheme()];
+  const [router, ledgers, { hues }] = [useRouter(), useOpenLedgers(), useTheme()];
   const [open, setOpen] = useState(false);
   const { icon, hue } = LEDGER_LOOKS[ledger.kind];
   const name = ledgerName(ledger);
@@ -43,7 +44,17 @@ export function LedgerSwitcher({
           value={ledger.id}
           onChange={(id) => onChange(ledgers.find((each) => each.id === id) ?? ledger)}
           onClose={() => setOpen(false)}
-        />
+        >
+          <Button
+            label={t('subLedgers.manage')}
+            variant="neutral"
+            small
+            onPress={() => {
+              setOpen(false);
+              router.push('/ledgers');
+            }}
+          />
+        </OptionSheet>
       )}
     </>
   );

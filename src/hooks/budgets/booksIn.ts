@@ -4,8 +4,10 @@ import type { Ledger } from '@/domain/ledger/ledger';
 import type { CollectionName, RecordOf } from '@/domain/records/collections';
 import { shardKey, type RecordState } from '@/src/store/recordStore';
 
+export type BookedLedger = Pick<Ledger, 'id' | 'space' | 'monthStartDay'>;
+
 /** A ledger's books at one moment, for work that happens outside a render. */
-export function booksIn({ shards, summaries }: RecordState, ledger: Ledger): Books {
+export function booksIn({ shards, summaries }: RecordState, ledger: BookedLedger): Books {
   const { space } = ledger;
   const held = <Name extends CollectionName>(collection: Name) =>
     (shards[shardKey({ space, collection })] ?? []) as RecordOf<Name>[];

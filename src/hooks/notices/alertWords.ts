@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { wholePercentUsed } from '@/domain/budgets/thresholds';
 import type { CategoryIndex } from '@/domain/ledger/category';
 import type { NoticeFields } from '@/domain/notices/notice';
 import type { Format } from '@/src/utils/format';
@@ -20,8 +21,7 @@ export function alertWords(
   return {
     title: t(`notices.${categoryId ? 'category' : 'total'}.${state}`, {
       name: (categoryId && categories.find(categoryId)?.name) ?? t('notices.someCategory'),
-      // Rounded down, so that 99.6% does not read as all of it.
-      percent: format.percent(Math.floor((spent * 100) / limit) / 100),
+      percent: format.percent(wholePercentUsed({ spent, limit }) / 100),
     }),
     detail: t(`notices.detail.${state}`, figures),
   };

@@ -1,1 +1,4 @@
-export const plan = {} as const;
+export const plan = {
+  sections: { budgets: 'Budgets', goals: 'Goals', recurring: 'Recurring', netWorth: 'Net worth' },
+  onlyYou: 'Only you see this',
+} as const;

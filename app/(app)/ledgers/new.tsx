@@ -1,0 +1,1 @@
+export { NewLedgerScreen as default } from '@/src/components/subLedgers/NewLedgerScreen';

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { PLAN_SECTIONS, usePlanRoute } from '@/src/hooks/budgets/usePlanRoute';
+import { useCurrentLedger } from '@/src/hooks/ledger/useLedgers';
+import { BudgetsPanel } from '../budgets/BudgetsPanel';
+import { Badge, Screen, Segmented, TabHeader } from '../common';
+import { GoalsPanel } from '../goals/GoalsPanel';
+import { LedgerSwitcher } from '../ledger/LedgerSwitcher';
+import { AdSlot } from '../plus/AdSlot';
+
+export function PlanScreen() {
+  const { t } = useTranslation();
+  const { ledger, choose } = useCurrentLedger();
+  const { section, month, show } = usePlanRoute();
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title={t('common.tabs.plan')}
+          trailing={
+            <>
+              {section === 'budgets' && (
+                <LedgerSwitcher ledger={ledger} onChange={({ id }) => choose(id)} />
+              )}
+              {section === 'netWorth' && <Badge icon="lock-closed" label={t('plan.onlyYou')} />}
+            </>
+          }
+        />
+      }
+    >
+      <Segmented
+        tabs
+        label={t('common.tabs.plan')}
+        options={PLAN_SECTIONS.map((value) => ({ value, label: t(`plan.sections.${value}`) }))}
+        value={section}
+        onChange={(next) => show({ section: next })}
+      />
+      {section === 'budgets' && (
+        <BudgetsPanel
+          key={ledger.id}
+          ledger={ledger}
+          chosenMonth={month}
+          onChooseMonth={(next) => show({ month: next })}
+        />
+      )}
+      {section === 'goals' && <GoalsPanel />}
+      <AdSlot />
+    </Screen>
+  );
+}

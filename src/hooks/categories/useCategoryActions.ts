@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
+import { categoryIdOf, otherCategoryId, type Category } from '@/domain/ledger/category';
+import { placeAt } from '@/domain/ledger/categoryOrder';
+import type { Ledger } from '@/domain/ledger/ledger';
+import { saving } from '@/src/sync/changes';
+import { feedback } from '../common/feedback';
+import { useCategories } from '../ledger/useCategories';
+import { useSync } from '../session/useSession';
+
+export type CategoryLook = Pick<Category, 'name' | 'icon' | 'hue' | 'forIncome'>;
+
+export function useCategoryActions(ledger: Ledger) {
+  const { t } = useTranslation();
+  const [sync, { list }] = [useSync(), useCategories(ledger)];
+  const save = (categories: Category[]) =>
+    sync.commit(categories.map((each) => saving(ledger.space, 'categories', each.id, each)));
+
+  return {
+    add(look: CategoryLook) {
+      const id = categoryIdOf(ledger.id, uuid());
+      const category = { ...look, id, ledgerId: ledger.id, order: 0, mergedInto: null };
+      const otherIsLast = list.at(-1)?.id === otherCategoryId(ledger.id);
+      return save(placeAt(list, category, otherIsLast ? list.length - 1 : list.length));
+    },
+    change: (category: Category, look: CategoryLook) => save([{ ...category, ...look }]),
+    move: (category: Category, position: number) =>
+      void save(placeAt(list, category, position)).catch(feedback.failed),
+    /** Its entries, rules and templates follow `mergedInto`, so none of them is rewritten. */
+    async remove(category: Category, heir: Category) {
+      await save([{ ...category, mergedInto: heir.id }]);
+      const message = t('categories.deleted', { name: category.name, heir: heir.name });
+      feedback.undoable(message, () => save([category]));
+    },
+  };
+}
