@@ -85,6 +85,22 @@ service cloud.firestore {
       }
     }
 
+    match /users/{userId} {
+      match /templates/{templateId} {
+        allow read: if isUser(userId);
+        allow create, update: if ownsAccount(userId) && isOwnWrite()
+          && (isLive()
+            ? templatesShape(next()) && isCategoryOf(next().ledgerId, next().categoryId)
+            : isTombstone());
+      }
+
+      match /merchantRules/{ruleId} {
+        allow read: if isUser(userId);
+        allow create, update: if ownsAccount(userId) && isOwnWrite()
+          && (isLive() ? merchantRulesShape(next()) : isTombstone());
+      }
+    }
+
     match /households/{householdId} {
       match /listItems/{id} {
         allow read: if readsHousehold(householdId);
@@ -496,6 +512,14 @@ service cloud.firestore {
         && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
     }
 
+    function merchantRulesShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['match', 'categoryId', 'categoryName', 'order']))
+        && d.match is string && d.match.size() >= 1 && d.match.size() <= 120
+        && d.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+        && d.categoryName is string && d.categoryName.size() >= 1 && d.categoryName.size() <= 40
+        && d.order is int && d.order >= 0 && d.order <= 1000000;
+    }
+
     function poolContributionsShape(d) {
       return d.keys().hasOnly(envelopeKeys().concat(['amount', 'currency', 'amountHome', 'fxRate', 'rateDate', 'rateSource', 'date', 'from']))
         && d.amount is int && d.amount >= 1 && d.amount <= 9999999999999
@@ -593,6 +617,19 @@ service cloud.firestore {
         && (d.importId == null || d.importId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
         && (d.receiptPath == null || d.receiptPath is string && d.receiptPath.size() <= 200)
         && d.entryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}');
+    }
+
+    function templatesShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['ledgerId', 'kind', 'currency', 'categoryId', 'payee', 'paidBy', 'split', 'label', 'amount']))
+        && d.ledgerId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+        && d.kind in ['expense', 'refund', 'income', 'transfer']
+        && d.currency.matches('[A-Z]{3}')
+        && d.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+        && d.payee is string && d.payee.size() <= 120
+        && (d.paidBy == null || d.paidBy in ['a', 'b', 'joint'])
+        && (d.split == null || d.split.keys().hasOnly(['mode', 'shareA']) && d.split.mode in ['equal', 'percent', 'income', 'exact'] && d.split.shareA is int && d.split.shareA >= 0 && d.split.shareA <= 9999999999999)
+        && d.label is string && d.label.size() >= 1 && d.label.size() <= 40
+        && (d.amount == null || d.amount is int && d.amount >= 1 && d.amount <= 9999999999999);
     }
 
     function ticksShape(d) {

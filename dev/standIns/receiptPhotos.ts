@@ -1,3 +1,14 @@
+import { clear, createStore, del, get, set } from 'idb-keyval';
 import type { ReceiptPhotos } from '@/src/services/receiptPhotos';
 
-export const receiptPhotos: ReceiptPhotos = {};
+const store = createStore('twopurse-receipts', 'photos');
+
+export const receiptPhotos: ReceiptPhotos = {
+  keep: async (name, temporaryUri) => set(name, await (await fetch(temporaryUri)).blob(), store),
+  async uriOf(name) {
+    const photo = await get<Blob>(name, store);
+    return photo ? URL.createObjectURL(photo) : null;
+  },
+  remove: (name) => del(name, store),
+  clear: () => clear(store),
+};

@@ -32,12 +32,12 @@ function currenciesOfScript(text: string): string[] {
  * The currency that the receipt shows most. A shared sign such as `$` is the one that the receipt
  * names elsewhere, or else the reader's own.
  */
-export function findCurrency(texts: readonly string[], home: string): string | null {
+export function findCurrency(texts: readonly string[], ...own: string[]): string | null {
   const signs = texts.flatMap(signsIn);
   const named = signs
     .filter((sign) => !SHARED_BY_SEVERAL.test(sign))
     .flatMap((sign) => currencyOfSign(sign) ?? []);
-  const likely = [...new Set(named), ...currenciesOfScript(texts.join('')), home];
+  const likely = [...new Set(named), ...currenciesOfScript(texts.join('')), ...own];
 
   const shown = signs.flatMap((sign) => currencyOfSign(sign, ...likely) ?? []);
   const [commonest] = [...groupBy(shown, String).values()].sort((a, b) => b.length - a.length);

@@ -39,14 +39,21 @@ function usableLines(lines: readonly TextLine[]): TextLine[] {
     .filter((line) => line.text);
 }
 
+interface ReceiptContext {
+  locale: string;
+  today?: Day;
+  /** The currency that the person expects, which decides a shared sign such as `$`. */
+  expected?: string;
+}
+
 export function parseReceipt(
   lines: readonly TextLine[],
-  { locale, today }: { locale: string; today?: Day },
+  { locale, today, expected }: ReceiptContext,
 ): ParsedReceipt {
   const rows = toRows(usableLines(lines));
   const texts = rows.map(textOf);
   const home = currencyOfLocale(locale);
-  const currency = findCurrency(texts, home);
+  const currency = findCurrency(texts, expected ?? home, home);
   const total = findTotal(toBill(texts, decimalsOf(currency ?? home) === 3));
   // A foreign currency's code begins with its country, which has its own way with dates.
   const printedIn = currency && currency !== home ? `en-${currency.slice(0, 2)}` : locale;

@@ -11,3 +11,11 @@ export function pressKey(text: string, key: Key, currency: string): string {
   const next = text === '0' ? key : text + key;
   return readTypedAmount(next, currency).problem ? text : next;
 }
+
+/** Drops the zeros that a currency has no room for. Other digits stay, for the person to correct. */
+export function fitToCurrency(text: string, currency: string): string {
+  const [whole = '', fraction] = text.split('.');
+  const decimals = decimalsOf(currency);
+  if (fraction === undefined || /[1-9]/.test(fraction.slice(decimals))) return text;
+  return decimals === 0 ? whole : `${whole}.${fraction.slice(0, decimals)}`;
+}

@@ -1,1 +1,6 @@
-export type ReceiptReader = object;
+import type { TextLine } from '@/domain/receipts/rows';
+
+export interface ReceiptReader {
+  /** Recognises the text of an upright photo, without sending it anywhere. */
+  read(photoUri: string): Promise<TextLine[]>;
+}

@@ -1,19 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { otherCategoryId } from '@/domain/ledger/category';
-import { MAX_NOTE_LENGTH, MAX_PAYEE_LENGTH, signedAmount, type Entry } from '@/domain/ledger/entry';
-import { unconverted } from '@/domain/values/conversion';
-import { readTypedAmount } from '@/domain/values/typedAmount';
+import { Keyboard, StyleSheet } from 'react-native';
+import { MAX_NOTE_LENGTH, MAX_PAYEE_LENGTH } from '@/domain/ledger/entry';
 import { useDayName } from '@/src/hooks/common/useFormat';
 import { problemText } from '@/src/hooks/common/useSchemaForm';
 import type { EntryForm } from '@/src/hooks/entry/useEntryForm';
 import { Button, Card, DateSheet, Divider, HStack, Icon, Input } from '../common';
 import { SharingFields } from '../household/SharingFields';
 import { PayeeSuggestions } from './PayeeSuggestions';
+import { Recognised } from './Recognised';
 
 export function EntryDetails({
-  form: { draft, errors, ledger, couple, change },
+  form: { draft, errors, ledger, couple, money, recognised, change, repeat },
 }: {
   form: EntryForm;
 }) {
@@ -21,38 +19,47 @@ export function EntryDetails({
   const date = useDayName()(draft.date);
   const [pickingDate, setPickingDate] = useState(false);
   const [suggesting, setSuggesting] = useState(false);
-  const size = readTypedAmount(draft.amount, ledger.currency).amount ?? 0;
-
-  function repeat({ payee, categoryId }: Entry) {
-    setSuggesting(false);
-    change(draft.categoryId === otherCategoryId(ledger.id) ? { payee, categoryId } : { payee });
-  }
 
   return (
     <Card gap={0} style={styles.card}>
-      <HStack>
+      <HStack gap={12}>
         <Icon name="storefront-outline" size={18} color="quiet" />
-        <Input
-          aria-label={t('entry.payee')}
-          placeholder={t('entry.payee')}
-          value={draft.payee}
-          maxLength={MAX_PAYEE_LENGTH}
-          autoCapitalize="words"
-          onFocus={() => setSuggesting(true)}
-          onChangeText={(payee) => change({ payee })}
-        />
-        <Button
-          label={date}
-          aria-label={t('entry.chosenDate', { date })}
-          icon="calendar-clear-outline"
-          variant="link"
-          small
-          onPress={() => setPickingDate(true)}
-        />
+        <Recognised on={recognised.payee} grow>
+          <Input
+            aria-label={t('entry.payee')}
+            placeholder={t('entry.payee')}
+            value={draft.payee}
+            maxLength={MAX_PAYEE_LENGTH}
+            autoCapitalize="words"
+            returnKeyType="done"
+            onFocus={() => setSuggesting(true)}
+            onChangeText={(payee) => change({ payee })}
+          />
+        </Recognised>
+        <Recognised on={recognised.date}>
+          <Button
+            label={date}
+            aria-label={t('entry.chosenDate', { date })}
+            icon="calendar-clear-outline"
+            variant="link"
+            small
+            onPress={() => setPickingDate(true)}
+          />
+        </Recognised>
       </HStack>
-      {suggesting && <PayeeSuggestions ledger={ledger} typed={draft.payee} onChoose={repeat} />}
+      {suggesting && (
+        <PayeeSuggestions
+          ledger={ledger}
+          typed={draft.payee}
+          onChoose={(latest) => {
+            setSuggesting(false);
+            Keyboard.dismiss();
+            repeat(latest);
+          }}
+        />
+      )}
       <Divider />
-      <HStack>
+      <HStack gap={12}>
         <Icon name="create-outline" size={18} color="quiet" />
         <Input
           aria-label={t('entry.note')}
@@ -69,7 +76,7 @@ export function EntryDetails({
           <SharingFields
             couple={couple}
             kind={draft.kind}
-            money={unconverted(signedAmount(draft.kind, size), ledger.currency)}
+            money={money}
             paidBy={draft.paidBy}
             split={draft.split}
             error={problemText(errors.split)}

@@ -1,20 +1,15 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { otherCategoryId } from '@/domain/ledger/category';
-import type { EntryKind } from '@/domain/ledger/entry';
 import { feedback } from '@/src/hooks/common/feedback';
-import { problemText } from '@/src/hooks/common/useSchemaForm';
 import { useEntryForm } from '@/src/hooks/entry/useEntryForm';
 import { useEntrySource, type EntrySource } from '@/src/hooks/entry/useEntrySource';
-import { useCategories } from '@/src/hooks/ledger/useCategories';
+import { Scanner } from '../capture/Scanner';
 import {
   Button,
-  ChipRow,
   Dialog,
-  FieldError,
   Header,
-  HStack,
+  IconButton,
   LeaveDialog,
   LoadingScreen,
   MissingScreen,
@@ -22,38 +17,41 @@ import {
   Screen,
   VStack,
 } from '../common';
-import { CategoryChips } from '../ledger/CategoryChips';
 import { LedgerSwitcher } from '../ledger/LedgerSwitcher';
+import { EntryAmount } from './EntryAmount';
+import { EntryCategory } from './EntryCategory';
 import { EntryDetails } from './EntryDetails';
+import { EntryOrigin } from './EntryOrigin';
 import { Keypad } from './Keypad';
-import { KindChip } from './KindChip';
-import { TypedAmount } from './TypedAmount';
 
-function EntryEditor({ source }: { source: EntrySource }) {
+interface EntryScreenProps {
+  /** Opens with the camera in front. */
+  scanFirst?: boolean;
+}
+
+function EntryEditor({ source, scanFirst = false }: EntryScreenProps & { source: EntrySource }) {
   const { t } = useTranslation();
   const form = useEntryForm(source);
-  const { draft, ledger, change } = form;
-  const categories = useCategories(ledger);
+  const { draft, currency } = form;
+  const [scanning, setScanning] = useState(scanFirst);
   const typingText = useKeyboardState(({ isVisible }) => isVisible);
   // A toast from the screen before would cover the keys.
   useEffect(() => feedback.dismiss(), []);
 
-  const categoryId = categories.resolveId(draft.categoryId);
-  const other = otherCategoryId(ledger.id);
-  const offered = categories.list.filter(
-    ({ id, forIncome }) =>
-      id === categoryId || id === other || forIncome === (draft.kind === 'income'),
-  );
-  const changeKind = (kind: EntryKind) =>
-    change(
-      (kind === 'income') === (draft.kind === 'income') ? { kind } : { kind, categoryId: other },
-    );
-
   return (
     <Screen
       header={
-        <Header closes>
-          <LedgerSwitcher ledger={ledger} onChange={form.chooseLedger} />
+        <Header
+          closes
+          trailing={
+            <IconButton
+              icon="camera-outline"
+              label={t('scan.title')}
+              onPress={() => setScanning(true)}
+            />
+          }
+        >
+          <LedgerSwitcher ledger={form.ledger} onChange={form.chooseLedger} />
         </Header>
       }
       raisedFooter
@@ -63,8 +61,8 @@ function EntryEditor({ source }: { source: EntrySource }) {
           {!typingText && (
             <Keypad
               text={draft.amount}
-              currency={ledger.currency}
-              onChange={(amount) => change({ amount })}
+              currency={currency}
+              onChange={(amount) => form.change({ amount })}
             />
           )}
           <Button label={t(`entry.save.${draft.kind}`)} onPress={form.submit} />
@@ -72,20 +70,14 @@ function EntryEditor({ source }: { source: EntrySource }) {
       }
     >
       <VStack gap={4}>
-        <HStack gap={4}>
-          <TypedAmount text={draft.amount} currency={ledger.currency} />
-          <KindChip kind={draft.kind} onChange={changeKind} />
-        </HStack>
-        <FieldError message={problemText(form.errors.amount)} />
-        <ChipRow>
-          <CategoryChips
-            categories={offered}
-            chosenId={categoryId}
-            onChoose={(id) => change({ categoryId: id })}
-          />
-        </ChipRow>
+        <EntryOrigin form={form} problem={source.problem} />
+        <EntryAmount form={form} />
+        <EntryCategory form={form} />
         <EntryDetails form={form} />
       </VStack>
+      {scanning && (
+        <Scanner currency={currency} onScanned={form.takeScan} onClose={() => setScanning(false)} />
+      )}
       <LeaveDialog guard={form.guard} />
       {form.sharing && (
         <Dialog
@@ -100,8 +92,9 @@ function EntryEditor({ source }: { source: EntrySource }) {
   );
 }
 
-export function EntryScreen() {
+export function EntryScreen({ scanFirst }: EntryScreenProps) {
   const source = useEntrySource();
   if (source === 'loading') return <LoadingScreen />;
-  return source === 'missing' ? <MissingScreen /> : <EntryEditor source={source} />;
+  if (source === 'missing') return <MissingScreen />;
+  return <EntryEditor source={source} scanFirst={scanFirst} />;
 }

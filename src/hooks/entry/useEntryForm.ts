@@ -1,96 +1,110 @@
 import { useState } from 'react';
-import { useWatch, type PathValue } from 'react-hook-form';
-import { otherCategoryId } from '@/domain/ledger/category';
+import { prefillOfTemplate, type Template } from '@/domain/capture/template';
 import type { EntryFields } from '@/domain/ledger/entry';
-import { entryFormSchema, type EntryDraft } from '@/domain/ledger/entryDraft';
-import type { Ledger } from '@/domain/ledger/ledger';
-import { toTypedAmount } from '@/domain/values/typedAmount';
+import { signedInForm, type Prefill } from '@/domain/ledger/entryDraft';
+import { fitToCurrency } from '@/domain/values/keypad';
+import { readTypedAmount } from '@/domain/values/typedAmount';
+import { useBudgetWarning } from '../budgets/useBudgetWarning';
+import { useReceiptPhoto } from '../capture/useReceiptPhoto';
+import type { Scan } from '../capture/useScanner';
+import { feedback } from '../common/feedback';
 import { haptics } from '../common/haptics';
 import { useAction } from '../common/useAction';
 import { useLeaveGuard } from '../common/useLeaveGuard';
-import { useSchemaForm } from '../common/useSchemaForm';
-import { useToday } from '../common/useToday';
-import { useCurrentCouple, type Couple } from '../household/useCouple';
+import { useConversion } from '../fx/useConversion';
 import { useCurrentLedger, useLedger } from '../ledger/useLedgers';
+import { useEntryDraft } from './useEntryDraft';
 import type { EntrySource } from './useEntrySource';
+import { useQuickEntry } from './useQuickEntry';
 import { useSaveEntry } from './useSaveEntry';
-
-/** The fields that mean something only in one ledger. An entry gets its own back on returning. */
-function placeIn(ledger: Ledger, couple: Couple | null, original?: EntryFields) {
-  const kept = original?.ledgerId === ledger.id ? original : undefined;
-  const sharer = ledger.kind === 'household' ? couple : null;
-  return {
-    ledgerId: ledger.id,
-    categoryId: kept?.categoryId ?? otherCategoryId(ledger.id),
-    paidBy: kept?.paidBy ?? sharer?.me.seat ?? null,
-    split: kept?.split ?? sharer?.defaultSplit ?? null,
-  };
-}
 
 export function useEntryForm(source: EntrySource) {
   const { fields: original, entryId } = source;
-  const [today, couple, entries, current] = [
-    useToday(),
-    useCurrentCouple(),
-    useSaveEntry(),
-    useCurrentLedger(),
-  ];
-  const [ledgerId, setLedgerId] = useState(source.ledger.id);
-  const ledger = useLedger(ledgerId) ?? source.ledger;
+  const replaced = entryId ? original : undefined;
+  const [entries, quick, current] = [useSaveEntry(), useQuickEntry(), useCurrentLedger()];
+  const warningFor = useBudgetWarning();
+  const { handleSubmit, changed, blank, ...editing } = useEntryDraft(source);
+  const { draft, ledger, currency } = editing;
 
-  const form = useSchemaForm(entryFormSchema(ledger.currency, '.', original), {
-    kind: original?.kind ?? 'expense',
-    amount: original ? toTypedAmount(original.amount, original.currency) : '',
-    date: original?.date ?? today,
-    payee: original?.payee ?? '',
-    note: original?.note ?? '',
-    ...placeIn(source.ledger, couple, original),
-  });
-  const guard = useLeaveGuard(form.formState.isDirty);
+  const size = readTypedAmount(draft.amount, currency).amount ?? 0;
+  const amount = signedInForm(draft.kind, size, original);
+  const originalHome = useLedger(original?.ledgerId)?.currency;
+  const conversion = useConversion(
+    { amount, currency, homeCurrency: ledger.currency, date: draft.date },
+    original && originalHome ? { ...original, homeCurrency: originalHome } : undefined,
+  );
+
+  const photo = useReceiptPhoto(original?.receiptPath ?? null);
+  /** What the last scan read. Null when it failed. */
+  const [scanned, setScanned] = useState<Prefill | null>();
   const [toShare, setToShare] = useState<EntryFields | null>(null);
+  const guard = useLeaveGuard((changed && !blank) || conversion.changed || photo.changed);
 
-  function change(changes: Partial<EntryDraft>) {
-    for (const [name, value] of Object.entries(changes) as [
-      keyof EntryDraft,
-      PathValue<EntryDraft, keyof EntryDraft>,
-    ][]) {
-      form.setValue(name, value, { shouldDirty: true });
-    }
-    form.clearErrors();
-  }
-
-  const save = useAction(async (fields: EntryFields) => {
+  const save = useAction(async (store: () => Promise<boolean>) => {
     setToShare(null);
-    await (entryId
-      ? entries.update(entryId, source.ledger, ledger, fields)
-      : entries.log(ledger, fields));
+    if (!(await store())) return;
     source.onSaved?.();
     if (ledger.id !== current.ledger.id) current.choose(ledger.id);
-    haptics.success();
     guard.leave();
   });
 
+  const saveFields = (fields: EntryFields) =>
+    save.run(async () => {
+      const warning = warningFor(ledger, fields, replaced);
+      await photo.saveWith((receiptPath) =>
+        entryId
+          ? entries.update(entryId, source.ledger, ledger, { ...fields, receiptPath })
+          : entries.log(ledger, { ...fields, receiptPath }),
+      );
+      if (warning) feedback.warn(warning);
+      else haptics.success();
+      return true;
+    });
+
   return {
-    draft: useWatch({ control: form.control }) as EntryDraft,
-    errors: form.formState.errors,
-    ledger,
-    couple: ledger.kind === 'household' ? couple : null,
+    ...editing,
+    conversion,
+    money: { amount, currency, amountHome: conversion.converted?.amountHome ?? 0 },
+    replaced,
+    photo,
     guard,
     refusal: save.refusal,
-    change,
-    chooseLedger(next: Ledger) {
-      if (next.id === ledger.id) return;
-      setLedgerId(next.id);
-      change(placeIn(next, couple, original));
+
+    scanned,
+    /** Whether a field still holds what the receipt gave it. */
+    recognised: {
+      amount: !!scanned?.amount && fitToCurrency(scanned.amount, currency) === draft.amount,
+      payee: scanned?.payee === draft.payee,
+      date: scanned?.date === draft.date,
     },
-    submit: form.handleSubmit((fields) => {
+    /** A stored entry gains only the photo: its figures were checked when it was made. */
+    takeScan({ photoUri, prefill }: Scan) {
+      if (replaced && photoUri) return photo.attach(photoUri);
+      setScanned(prefill);
+      haptics[prefill ? 'success' : 'warning']();
+      if (!prefill || !photoUri) return;
+      photo.attach(photoUri);
+      editing.fill(prefill);
+    },
+
+    /** Logs a whole template at once, unless that would lose something already entered. */
+    applyTemplate: (template: Template) =>
+      save.run(async () => {
+        const prefill = prefillOfTemplate(template);
+        if (blank && !photo.changed && (await quick.log(ledger, prefill))) return true;
+        editing.fill(draft.amount ? { ...prefill, amount: draft.amount, currency } : prefill);
+        return false;
+      }),
+
+    submit: handleSubmit((typed) => {
+      const converted = conversion.confirm();
+      if (!converted) return haptics.warning();
       const becomesShared =
         entryId && source.ledger.kind !== 'household' && ledger.kind === 'household';
-      if (becomesShared) setToShare(fields);
-      else save.run(fields);
+      (becomesShared ? setToShare : saveFields)({ ...typed, ...converted });
     }, haptics.warning),
     /** Set while a private entry waits for a yes before the partner can see it. */
-    sharing: toShare && { confirm: () => save.run(toShare), cancel: () => setToShare(null) },
+    sharing: toShare && { confirm: () => saveFields(toShare), cancel: () => setToShare(null) },
   };
 }
 

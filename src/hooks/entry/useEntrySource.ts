@@ -1,8 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import type { LinkProblem } from '@/domain/capture/entryLink';
 import type { EntryFields } from '@/domain/ledger/entry';
+import type { Prefill } from '@/domain/ledger/entryDraft';
 import type { Ledger } from '@/domain/ledger/ledger';
-import { useCurrentLedger } from '../ledger/useLedgers';
+import { useEntryLink } from '../capture/useEntryLink';
 import { useMonthlyRecords } from '../records/useRecords';
 import { entryIn, useRefusedEdits } from '../records/useRefusedEdits';
 import { useUserId } from '../session/useSession';
@@ -13,17 +15,19 @@ export interface EntrySource {
   fields?: EntryFields;
   /** Set when a stored entry is being edited. */
   entryId?: string;
+  /** What a link or another screen filled in, and what it got wrong. */
+  prefill?: Prefill;
+  problem?: LinkProblem | null;
   onSaved?(): void;
 }
 
-type Params = { ledger?: string; id?: string; month?: string; refusedEdit?: string };
+type Params = { id?: string; month?: string; refusedEdit?: string };
 
 /** Reads the route. Once found, the source stays put, whatever happens to the record meanwhile. */
 export function useEntrySource(): EntrySource | 'loading' | 'missing' {
   const params = useLocalSearchParams<Params>();
-  const current = useCurrentLedger();
   const userId = useUserId();
-  const ledger = current.ledgers.find(({ id }) => id === params.ledger) ?? current.ledger;
+  const { ledger, prefill, problem } = useEntryLink();
   const { records, loading } = useMonthlyRecords(
     ledger.space,
     'entries',
@@ -40,7 +44,9 @@ export function useEntrySource(): EntrySource | 'loading' | 'missing' {
       return fields && { ledger, fields, entryId: fields.id };
     }
     const edit = refused.find((each) => each.edit.id === params.refusedEdit)?.edit;
-    return edit ? { ledger, fields: entryIn(edit), onSaved: () => discard([edit.id]) } : { ledger };
+    return edit
+      ? { ledger, fields: entryIn(edit), onSaved: () => discard([edit.id]) }
+      : { ledger, prefill, problem };
   }
 
   const [source, setSource] = useState(find);

@@ -33,6 +33,8 @@ export function useConversion(wanted: ForeignAmount, original?: EarlierConversio
     quote,
     published,
     loading: rates.loading,
+    /** The person has chosen a rate, which leaving the form would lose. */
+    changed: pair in chosen,
     editing,
     setEditing,
     choose(own: Converted | null) {

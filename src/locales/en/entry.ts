@@ -18,6 +18,8 @@ export const entry = {
     income: 'Save income',
     transfer: 'Save transfer',
   },
+  chosenCurrency: 'Currency: {{currency}}',
+  logged: 'Logged {{summary}}',
   category: 'Category',
   payee: 'Payee',
   note: 'Note',

@@ -1,1 +1,23 @@
-export const scan = {} as const;
+export const scan = {
+  title: 'Scan a receipt',
+  aim: 'Fit the shop’s name and the total in the frame.',
+  shutter: 'Take photo',
+  light: 'Light',
+  library: 'Choose from library',
+  reading: 'Reading on this phone…',
+  cameraOff: 'Twopurse can’t use the camera',
+  noCamera: 'The camera isn’t available',
+  useLibrary:
+    'You can still choose a photo of the receipt. It is read on this phone and never uploaded.',
+  allow: 'Allow the camera',
+  openSettings: 'Allow it in Settings',
+  failed: 'Couldn’t read receipt. Type it in, or scan it again flat and in good light.',
+  check: 'Check the highlighted fields.',
+  attached: 'Receipt attached',
+  view: 'View photo',
+  receipt: 'Receipt',
+  photo: 'Photo of the receipt',
+  private: 'This photo is kept on this phone only.',
+  elsewhere: 'On the phone that scanned it',
+  remove: 'Remove photo',
+} as const;

@@ -1,1 +1,15 @@
-export const templates = {} as const;
+export const templates = {
+  title: 'Templates',
+  about: 'Templates sit above a new entry. One with an amount is logged the moment you tap it.',
+  named: 'Template: {{label}}',
+  saveAs: 'Save as template',
+  manage: 'Manage',
+  new: 'New template',
+  newIn: 'New template in {{ledger}}',
+  edit: 'Edit template',
+  name: 'Name',
+  amount: 'Amount',
+  amountHint: 'Leave it empty to type the amount each time.',
+  sameAsName: 'Same as the name',
+  deleted: 'Template deleted',
+} as const;

@@ -1,0 +1,5 @@
+import { EntryScreen } from '@/src/components/entry/EntryScreen';
+
+export default function Scan() {
+  return <EntryScreen scanFirst />;
+}

@@ -1,0 +1,31 @@
+import { Camera, type PermissionResponse } from 'expo-camera';
+import { openSettings } from 'expo-linking';
+import { useEffect, useState } from 'react';
+import { feedback } from '../common/feedback';
+import { useOnForeground } from '../common/useOnForeground';
+
+type Access = 'asking' | 'granted' | 'refused' | 'blocked' | 'missing';
+
+const accessFrom = (answer: Promise<PermissionResponse>): Promise<Access> =>
+  answer.then(
+    ({ granted, canAskAgain }) => (granted ? 'granted' : canAskAgain ? 'refused' : 'blocked'),
+    () => 'missing',
+  );
+
+/** Asks for the camera when the scanner opens, and looks again on returning from Settings. */
+export function useCameraAccess() {
+  const [access, setAccess] = useState<Access>('asking');
+  const ask = () => void accessFrom(Camera.requestCameraPermissionsAsync()).then(setAccess);
+
+  useEffect(ask, []);
+  useOnForeground(() => {
+    if (access === 'blocked') void accessFrom(Camera.getCameraPermissionsAsync()).then(setAccess);
+  });
+
+  return {
+    access,
+    ask,
+    openSettings: () => void openSettings().catch(feedback.failed),
+    reportMissing: () => setAccess('missing'),
+  };
+}
