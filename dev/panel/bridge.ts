@@ -12,3 +12,7 @@ export function onPanelMessage<Payload>(topic: string, handle: (payload: Payload
     },
   );
 }
+
+export function tellPanel(topic: string, payload: unknown) {
+  if (parent !== window) parent.postMessage({ topic, payload }, panelOrigin);
+}

@@ -6,6 +6,7 @@
     <title>Twopurse</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="/panel.css" />
+    <link rel="stylesheet" href="/homeScreen.css" />
     <script src="/panel.js" defer></script>
   </head>
   <body>
@@ -25,10 +26,26 @@
         <label><input id="airplane" type="checkbox" autocomplete="off" /> Airplane mode</label>
       </section>
       <section>
+        <h2>Store</h2>
+        <p>It charges nothing. A waiting purchase goes through when the store sells again.</p>
+        <select id="store" aria-label="What the store does" autocomplete="off">
+          <option value="sells">Sells</option>
+          <option value="waits">Waits for approval</option>
+          <option value="refuses">Refuses</option>
+          <option value="unreachable">Can’t be reached</option>
+        </select>
+        <button id="refund">Refund purchases</button>
+      </section>
+      <section>
         <h2>Inbox</h2>
         <p>Sign in with any address, and its code arrives here.</p>
         <ul id="inbox"></ul>
       </section>
     </aside>
+    <section>
+      <h2>Home screen</h2>
+      <p>The widgets, drawn from the app’s snapshot.</p>
+      <div id="widgets"></div>
+    </section>
   </body>
 </html>

@@ -7,7 +7,7 @@
 body {
   display: flex;
   flex-wrap: wrap;
-  gap: 40px;
+  gap: 24px;
   align-items: flex-start;
   justify-content: center;
   margin: 0;
@@ -61,6 +61,11 @@ button {
   font: inherit;
   font-weight: 600;
   cursor: pointer;
+}
+select {
+  padding: 9px;
+  border-radius: 12px;
+  font: inherit;
 }
 ul {
   margin: 0;

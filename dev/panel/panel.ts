@@ -1,5 +1,6 @@
 import type { Mail } from '@/functions/src/signIn/mailer';
 import { HOST, portsFrom, urlOf } from '../ports';
+import { startHomeScreen } from './homeScreen';
 
 const MAILS_SHOWN = 5;
 
@@ -9,14 +10,29 @@ if (location.hostname !== HOST) location.hostname = HOST;
 const appUrl = urlOf(portsFrom(Number(location.port)).app);
 const app = document.querySelector('#app') as HTMLIFrameElement;
 const airplane = document.querySelector('#airplane') as HTMLInputElement;
+const store = document.querySelector('#store') as HTMLSelectElement;
+const refund = document.querySelector('#refund') as HTMLButtonElement;
 const tellApp = (topic: string, payload: unknown) =>
   app.contentWindow?.postMessage({ topic, payload }, appUrl);
 
 app.src = appUrl;
 airplane.onchange = () => tellApp('airplaneMode', airplane.checked);
+store.onchange = () => tellApp('storeMood', store.value);
+refund.onclick = () => tellApp('storeRefund', null);
+app.onload = () => {
+  for (const control of [airplane, store]) control.dispatchEvent(new Event('change'));
+};
 for (const button of document.querySelectorAll<HTMLElement>('[data-user]')) {
   button.onclick = () => tellApp('signInAs', button.dataset.user);
 }
+
+const showWidgets = startHomeScreen(
+  document.querySelector('#widgets') as HTMLElement,
+  (route) => (app.src = `${appUrl}/${route}`),
+);
+addEventListener('message', ({ origin, data }) => {
+  if (origin === appUrl && data?.topic === 'widgets') showWidgets(data.payload);
+});
 
 let shownInbox = '';
 setInterval(async () => {

@@ -1,3 +1,4 @@
-import type { Widgets } from '@/src/services/widgets';
+import { widgetsShownBy } from '@/src/services/widgets';
+import { tellPanel } from '../panel/bridge';
 
-export const widgets: Widgets = {};
+export const widgets = widgetsShownBy(async (snapshot) => tellPanel('widgets', snapshot));

@@ -1,6 +1,5 @@
 export const plus = {
   name: 'Twopurse Plus',
-  badge: 'Plus',
   active: 'You have Plus',
   headline: 'More room for the two of you',
   status: {

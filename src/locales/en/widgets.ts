@@ -1,1 +1,28 @@
-export const widgets = {} as const;
+export const widgets = {
+  title: 'Widgets',
+  howToAdd:
+    'To add one, touch and hold your home screen, open the widgets and find Twopurse. Tapping it starts an entry.',
+  mask: 'Hide amounts',
+  maskHint: 'Widgets and notifications show ••• in their place',
+  amountsHidden: 'Amounts hidden',
+  amountsShown: 'Amounts shown',
+  ledger: 'Ledger',
+  sizes: { small: 'Small', medium: 'Medium', large: 'Large' },
+  unlock: 'Get with Plus',
+  notUpdated: 'Your widgets couldn’t be updated, so they may show older figures.',
+  face: {
+    masked: '•••',
+    spentIn: 'Spent in {{month}}',
+    spentDuring: 'Spent {{range}}',
+    left: '{{amount}} left',
+    over: '{{amount}} over',
+    remaining: 'Remaining {{amount}}',
+    budget: 'Budget {{amount}}',
+    noBudget: 'No budget set',
+    tapToAdd: 'Tap to add an entry',
+    streak: '{{count}}-day streak',
+    lockedHint: 'This size comes with Plus. The small widget is free.',
+    staleHint: 'Open the app to catch up.',
+    signedOutHint: 'Sign in to see your month.',
+  },
+} as const;

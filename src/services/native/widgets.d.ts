@@ -1,3 +1,3 @@
 import type { Widgets } from '../widgets';
 
-export const widgets: Widgets = {};
+export const widgets: Widgets;
