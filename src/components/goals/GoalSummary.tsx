@@ -3,6 +3,7 @@ import { savedBy } from '@/domain/goals/progress';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import type { GoalView } from '@/src/hooks/goals/useGoals';
 import { useGoalWords } from '@/src/hooks/goals/useGoalWords';
+import { Figure } from '../charts/Figure';
 import { Avatar, Badge, Card, Divider, Fact, HStack, Money, Text, VStack } from '../common';
 import { GoalRing } from './GoalRing';
 
@@ -46,21 +47,13 @@ export function GoalSummary({ view }: { view: GoalView }) {
       {couple && (
         <HStack>
           {[couple.me, couple.partner].map((person) => (
-            <VStack key={person.seat} grow>
-              <Card tinted gap={4} testID="goal-share">
-                <HStack>
-                  <Avatar {...person} size={24} />
-                  <Text variant="secondary" color="quiet" numberOfLines={1}>
-                    {person === couple.me ? t('common.you') : person.name}
-                  </Text>
-                </HStack>
-                <Money
-                  amount={savedBy(person.seat, contributions)}
-                  currency={goal.currency}
-                  variant="section"
-                />
-              </Card>
-            </VStack>
+            <Figure
+              key={person.seat}
+              label={person === couple.me ? t('common.you') : person.name}
+              leading={<Avatar {...person} size={20} />}
+              amount={savedBy(person.seat, contributions)}
+              currency={goal.currency}
+            />
           ))}
         </HStack>
       )}

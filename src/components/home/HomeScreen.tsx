@@ -10,6 +10,7 @@ import { Badge, Screen, TabHeader } from '../common';
 import { AddEntryButton } from '../ledger/AddEntryButton';
 import { NoticesButton } from '../notices/NoticesButton';
 import { AdSlot } from '../plus/AdSlot';
+import { SafeToSpend } from '../recurring/SafeToSpend';
 import { CategoryDonut } from './CategoryDonut';
 import { LatestEntries } from './LatestEntries';
 import { CARD_HEIGHT } from './LedgerCard';
@@ -62,6 +63,7 @@ export function HomeScreen() {
         onChoose={choose}
         onOpen={() => setBudgeting(true)}
       />
+      <SafeToSpend ledger={ledger} />
       <CategoryDonut ledger={ledger} />
       <PressingLimits ledger={ledger} />
       <LatestEntries ledger={ledger} />

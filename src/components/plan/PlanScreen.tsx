@@ -5,7 +5,9 @@ import { BudgetsPanel } from '../budgets/BudgetsPanel';
 import { Badge, Screen, Segmented, TabHeader } from '../common';
 import { GoalsPanel } from '../goals/GoalsPanel';
 import { LedgerSwitcher } from '../ledger/LedgerSwitcher';
+import { NetWorthPanel } from '../netWorth/NetWorthPanel';
 import { AdSlot } from '../plus/AdSlot';
+import { RecurringPanel } from '../recurring/RecurringPanel';
 
 export function PlanScreen() {
   const { t } = useTranslation();
@@ -19,7 +21,7 @@ export function PlanScreen() {
           title={t('common.tabs.plan')}
           trailing={
             <>
-              {section === 'budgets' && (
+              {(section === 'budgets' || section === 'recurring') && (
                 <LedgerSwitcher ledger={ledger} onChange={({ id }) => choose(id)} />
               )}
               {section === 'netWorth' && <Badge icon="lock-closed" label={t('plan.onlyYou')} />}
@@ -44,6 +46,8 @@ export function PlanScreen() {
         />
       )}
       {section === 'goals' && <GoalsPanel />}
+      {section === 'recurring' && <RecurringPanel ledger={ledger} />}
+      {section === 'netWorth' && <NetWorthPanel />}
       <AdSlot />
     </Screen>
   );
