@@ -45,3 +45,6 @@ export const activitySchema = z.strictObject({
   what: happeningSchema,
 });
 export type ActivityEvent = Stored<z.infer<typeof activitySchema>>;
+
+/** The id, among a person's `readMarks`, of how far they have read a household's log. */
+export const readMarkIdOf = (householdId: string): string => `activity_${householdId}`;

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { seatSchema } from '../household/split';
+import { MAX_NOTE_LENGTH } from '../ledger/entry';
 import { versionOf, type Stored } from '../records/envelope';
 import { daySchema } from '../values/day';
 import { groupBy } from '../values/lists';
-import { positiveAmountSchema } from '../values/money';
+import { positiveAmountSchema, sumOf, type Amount } from '../values/money';
 import { compareText, idSchema, requiredText } from '../values/text';
+import { optionalAmountField, type DecimalMark } from '../values/typedAmount';
 
 export const MAX_ITEM_LENGTH = 120;
 
@@ -73,3 +75,19 @@ export function linesOf(items: readonly ListItem[], allTicks: readonly Tick[]): 
         compareText(a.item.id, b.item.id),
     );
 }
+
+export const totalPrice = (lines: readonly ListLine[]): Amount =>
+  sumOf(lines, ({ item }) => item.price ?? 0);
+
+/** The items as an entry's note: as many whole ones as fit. */
+export function noteListing(lines: readonly ListLine[]): string {
+  const note = lines.map(({ item }) => item.text).join(', ');
+  if (note.length <= MAX_NOTE_LENGTH) return note;
+  return `${note.slice(0, note.lastIndexOf(', ', MAX_NOTE_LENGTH - 1))}…`;
+}
+
+export const itemFormSchema = (currency: string, mark: DecimalMark) =>
+  z.object({
+    text: listItemSchema.shape.text,
+    price: optionalAmountField(currency, mark).transform((price) => price || null),
+  });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Stored } from '../records/envelope';
 import { currencySchema } from '../values/currency';
-import { instantSchema, timeZoneSchema } from '../values/day';
+import { dayAt, instantSchema, timeZoneSchema, type Day } from '../values/day';
 import { idSchema } from '../values/text';
 import { seatSchema, WHOLE_SHARE, type Seat } from './split';
 
@@ -26,6 +26,10 @@ export type Household = Stored<z.infer<typeof householdSchema>>;
 
 export const seatOf = (household: Household, userId: string): Seat =>
   household.seats.a.userId === userId ? 'a' : 'b';
+
+/** Today, or the day that the two unlinked. */
+export const lastDayOf = ({ endedAt }: Household, today: Day): Day =>
+  endedAt === null ? today : dayAt(endedAt);
 
 /** The id of the one record that a seat may have about something: a reaction, a fix or a tick. */
 export const seatRecordId = (subjectId: string, seat: Seat): string => `${subjectId}_${seat}`;

@@ -1,11 +1,10 @@
 import { z } from 'zod';
-import { changedAspects, type EntryAspect, type EntryFacts } from '../activity/entryChange';
 import { convertInForm } from '../fx/formRate';
 import { payerSchema, seatSchema, splitSchema } from '../household/split';
 import { entryFieldsSchema, entrySchema, type Entry, type EntryFields } from '../ledger/entry';
 import { fieldsOf, versionOf, type Stored } from '../records/envelope';
 import { currencySchema } from '../values/currency';
-import { daySchema, monthOf, monthSchema } from '../values/day';
+import { daySchema, monthSchema } from '../values/day';
 import { negate, positiveAmountSchema, type Amount } from '../values/money';
 import { idSchema } from '../values/text';
 import { reactionSchema } from './reaction';
@@ -53,29 +52,6 @@ export function resized(entry: EntryFields, size: Amount, homeCurrency: string, 
   const earlier = { ...entry, homeCurrency };
   const amount = entry.amount < 0 ? negate(size) : size;
   return convertInForm({ ...earlier, amount, date }, earlier, null);
-}
-
-/** Null when `wanted` is no different from the entry. */
-export function suggestionFor(
-  entry: EntryFacts,
-  wanted: EntryFacts,
-  message: string,
-): Suggestion | null {
-  const changed = changedAspects(entry, wanted);
-  if (changed.length === 0) return null;
-  const ifChanged = <Value>(aspect: EntryAspect, value: Value) =>
-    changed.includes(aspect) ? value : null;
-  return {
-    month: monthOf(entry.date),
-    currency: entry.currency,
-    size: ifChanged('amount', Math.abs(wanted.amount)),
-    payee: ifChanged('payee', wanted.payee),
-    date: ifChanged('date', wanted.date),
-    categoryId: ifChanged('category', wanted.categoryId),
-    paidBy: ifChanged('paidBy', wanted.paidBy),
-    split: ifChanged('split', wanted.split),
-    message,
-  };
 }
 
 /** The entry with a suggestion taken in, or null if it has since changed too much to take it. */

@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Household } from '@/domain/household/household';
 import { plusFrom } from '@/domain/plus/entitlement';
-import { ROOT } from '@/domain/records/space';
+import { householdSpace, ROOT } from '@/domain/records/space';
 import { readStanding, updateStanding } from '../account/standing';
 import { logEvent, type Deed } from '../activity/logEvent';
 import { records } from '../platform/records';
@@ -15,7 +15,10 @@ export async function endHousehold(transaction: Transaction, household: Househol
   const standings = await Promise.all(
     household.memberIds.map((userId) => readStanding(userId, transaction)),
   );
+  const rules = records(householdSpace(household.id), 'recurringRules');
+  const running = await rules.list((all) => all.where('active', '==', true), transaction);
 
+  for (const rule of running) rules.update(transaction, rule, { active: false }, now);
   for (const standing of standings) {
     updateStanding(transaction, standing, { householdId: null, ...plusFrom(null) }, now);
   }

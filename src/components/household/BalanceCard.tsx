@@ -8,10 +8,12 @@ import { RADIUS } from '@/src/constants/theme';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { themedStyles } from '@/src/hooks/common/useTheme';
 import { useToday } from '@/src/hooks/common/useToday';
+import { whoOwes } from '@/src/hooks/household/balanceWords';
 import { useSettle } from '@/src/hooks/household/useBalances';
 import type { Couple } from '@/src/hooks/household/useCouple';
 import {
   Avatar,
+  Badge,
   Button,
   Card,
   HStack,
@@ -22,7 +24,6 @@ import {
   Text,
   VStack,
 } from '../common';
-import { whoOwes } from './balanceWords';
 
 const DOTS = [0, 1, 2, 3, 4, 5, 6];
 
@@ -30,10 +31,12 @@ interface BalanceCardProps {
   couple: Couple;
   /** The months that it adds up, and that its button settles. */
   balances: MonthBalance[];
+  /** It is what stood when the two unlinked. */
+  closing?: boolean;
   children?: ReactNode;
 }
 
-export function BalanceCard({ couple, balances, children }: BalanceCardProps) {
+export function BalanceCard({ couple, balances, closing, children }: BalanceCardProps) {
   const { t } = useTranslation();
   const [styles, format, today, settle] = [useStyles(), useFormat(), useToday(), useSettle(couple)];
   const { me, partner, ledger } = couple;
@@ -75,6 +78,11 @@ export function BalanceCard({ couple, balances, children }: BalanceCardProps) {
             </Text>
           )}
         </VStack>
+        {closing && (
+          <HStack justify="center">
+            <Badge label={t('household.past.closing')} />
+          </HStack>
+        )}
         <RefusalNotice refusal={settle.refusal} />
         {open.length > 0 && !ledger.archived && (
           <Button

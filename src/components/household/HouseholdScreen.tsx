@@ -1,32 +1,39 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { monthOf, type Month } from '@/domain/values/day';
+import { lastDayOf } from '@/domain/household/household';
+import { monthOf } from '@/domain/values/day';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { useToday } from '@/src/hooks/common/useToday';
 import { useBalances } from '@/src/hooks/household/useBalances';
-import { useCouple, type Couple } from '@/src/hooks/household/useCouple';
+import type { Couple } from '@/src/hooks/household/useCouple';
 import { useSplitWords } from '@/src/hooks/household/useSplitWords';
-import { useStanding } from '@/src/hooks/session/useProfile';
+import { ActivityButton } from '../activity/ActivityButton';
 import { Header, LoadingScreen, MissingScreen, Screen, Section } from '../common';
 import { BalanceCard } from './BalanceCard';
+import { EndedNotice } from './EndedNotice';
+import { IncomePrompt } from './IncomePrompt';
+import { KeptPages } from './KeptPages';
 import { MonthSums } from './MonthSums';
 import { OtherMonths } from './OtherMonths';
 import { Payments } from './Payments';
 import { SplitSettingSheet } from './SplitSettingSheet';
+import { UnlinkRow } from './UnlinkRow';
 
-function Balances({ couple, month }: { couple: Couple; month?: Month }) {
+/** A household's running balance or, when the route names a month, that month's alone. */
+export function HouseholdScreen({ couple }: { couple: Couple }) {
   const { t } = useTranslation();
-  const [format, today, words, balances] = [
-    useFormat(),
-    useToday(),
-    useSplitWords(),
-    useBalances(couple),
-  ];
+  const { month } = useLocalSearchParams<{ month?: string }>();
+  const [format, today, words] = [useFormat(), useToday(), useSplitWords()];
+  const balances = useBalances(couple);
   const [editingSplit, setEditingSplit] = useState(false);
   if (!balances) return <LoadingScreen title={t('household.title')} />;
-  const shown = balances.find((balance) => balance.month === (month ?? monthOf(today)));
+  const wanted = month ?? monthOf(lastDayOf(couple.household, today));
+  const shown = balances.find((balance) => balance.month === wanted);
   if (!shown) return <MissingScreen />;
 
+  const ended = couple.ledger.archived;
+  const manages = !month && !ended;
   const subtitle = t('household.subtitle', {
     me: couple.me.name,
     partner: couple.partner.name,
@@ -38,26 +45,34 @@ function Balances({ couple, month }: { couple: Couple; month?: Month }) {
   };
 
   return (
-    <Screen header={<Header title={t('household.title')} subtitle={subtitle} />}>
-      <BalanceCard couple={couple} balances={month ? [shown] : balances} />
-      <Section
-        title={t('household.sums.title')}
-        action={month || couple.ledger.archived ? undefined : splitAction}
-      >
+    <Screen
+      header={
+        <Header
+          title={t('household.title')}
+          subtitle={subtitle}
+          trailing={<ActivityButton couple={couple} />}
+        />
+      }
+    >
+      <EndedNotice couple={couple} />
+      <BalanceCard
+        couple={couple}
+        balances={month ? [shown] : balances}
+        closing={ended && !month}
+      />
+      {ended && !month && <KeptPages couple={couple} />}
+      <Section title={t('household.sums.title')} action={manages ? splitAction : undefined}>
+        {manages && couple.setting.mode === 'income' && <IncomePrompt couple={couple} />}
         <MonthSums couple={couple} balance={shown} />
       </Section>
       <Payments couple={couple} settlements={shown.settlements} />
       {!month && (
         <OtherMonths couple={couple} balances={balances.filter((balance) => balance !== shown)} />
       )}
-      {editingSplit && <SplitSettingSheet couple={couple} onClose={() => setEditingSplit(false)} />}
+      {manages && <UnlinkRow couple={couple} balances={balances} />}
+      {editingSplit && manages && (
+        <SplitSettingSheet couple={couple} onClose={() => setEditingSplit(false)} />
+      )}
     </Screen>
   );
-}
-
-/** The running balance of the current or a past household or, given a month, that month's alone. */
-export function HouseholdScreen({ id, month }: { id?: string; month?: Month }) {
-  const { householdId } = useStanding();
-  const couple = useCouple(id ?? householdId);
-  return couple ? <Balances couple={couple} month={month} /> : <MissingScreen />;
 }

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useCreateInvite } from '@/src/hooks/invites/useInvites';
 import { useLedgerSetup } from '@/src/hooks/ledger/useLedgerSetup';
 import { useProfile } from '@/src/hooks/session/useProfile';
-import { Button, Card, EmptyState, RefusalNotice } from '../common';
+import { Button, Card, RefusalNotice, Text, VStack } from '../common';
 import { CurrencyField } from '../currency/CurrencyField';
 import { InviteSheet } from '../invites/InviteSheet';
+import { PursesArt } from '../together/PursesArt';
 
 export function LinkCard() {
   const { t } = useTranslation(undefined, { keyPrefix: 'household.link' });
@@ -16,7 +17,15 @@ export function LinkCard() {
 
   return (
     <Card feature>
-      <EmptyState icon="heart" hue="pink" title={t('title')} hint={t('pitch')} />
+      <PursesArt />
+      <VStack gap={4}>
+        <Text role="heading" aria-level={2} variant="question" align="center">
+          {t('title')}
+        </Text>
+        <Text variant="secondary" color="quiet" align="center">
+          {t('pitch')}
+        </Text>
+      </VStack>
       <CurrencyField label={t('currency')} value={currency} onChange={setCurrency} />
       <RefusalNotice refusal={create.refusal} />
       <Button

@@ -1,19 +1,19 @@
-import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MonthBalance } from '@/domain/household/balance';
 import { dayAt } from '@/domain/values/day';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { useToday } from '@/src/hooks/common/useToday';
+import { whoOwes, whoPaid } from '@/src/hooks/household/balanceWords';
 import type { Couple } from '@/src/hooks/household/useCouple';
+import { useOpenPage } from '@/src/hooks/household/useOpenPage';
 import { IconTile, ListCard, Row, Section, TILE_INSET } from '../common';
-import { whoOwes, whoPaid } from './balanceWords';
 
 const SHOWN_AT_FIRST = 3;
 
 function MonthRow({ couple, balance }: { couple: Couple; balance: MonthBalance }) {
   const { t } = useTranslation();
-  const [format, today, router] = [useFormat(), useToday(), useRouter()];
+  const [format, today, open] = [useFormat(), useToday(), useOpenPage(couple.household.id)];
   const { month, owedToA, settledByA, settlements, reopened } = balance;
 
   function state() {
@@ -37,9 +37,7 @@ function MonthRow({ couple, balance }: { couple: Couple; balance: MonthBalance }
       title={format.month(month, today)}
       subtitle={state()}
       value={format.money(Math.abs(owedToA || settledByA), couple.ledger.currency)}
-      onPress={() =>
-        router.push({ pathname: '/together/household', params: { id: couple.household.id, month } })
-      }
+      onPress={() => open('household', { month })}
     />
   );
 }

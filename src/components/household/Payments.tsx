@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import type { Settlement } from '@/domain/household/balance';
 import { dayAt } from '@/domain/values/day';
 import { useDayName, useFormat } from '@/src/hooks/common/useFormat';
+import { whoPaid } from '@/src/hooks/household/balanceWords';
 import { useUndoSettlement } from '@/src/hooks/household/useBalances';
 import type { Couple } from '@/src/hooks/household/useCouple';
 import { Button, ListCard, Row, Section } from '../common';
-import { whoPaid } from './balanceWords';
 
 export function Payments({ couple, settlements }: { couple: Couple; settlements: Settlement[] }) {
   const { t } = useTranslation();

@@ -1,13 +1,15 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EQUAL_SPLIT, type Payer, type Split } from '@/domain/household/split';
+import type { Payer, Split } from '@/domain/household/split';
 import { isSpending, type EntryKind } from '@/domain/ledger/entry';
 import type { Converted } from '@/domain/values/conversion';
 import type { Couple } from '@/src/hooks/household/useCouple';
+import { useSplitChoice } from '@/src/hooks/household/useSplitChoice';
 import { useSplitWords } from '@/src/hooks/household/useSplitWords';
 import { Avatar, FieldError, HStack, Segmented, Text, VStack } from '../common';
 import { CustomSplitSheet } from './CustomSplitSheet';
+import { IncomePrompt } from './IncomePrompt';
 
 const Field = ({ label, children }: { label: string; children: ReactNode }) => (
   <HStack>
@@ -41,27 +43,20 @@ export function SharingFields({
 }: SharingFieldsProps) {
   const { t } = useTranslation();
   const words = useSplitWords();
-  const [customizing, setCustomizing] = useState(false);
+  const setSplit = (next: Split) => onChange({ split: next });
+  const { custom, ...choice } = useSplitChoice(couple, split, setSplit);
   const { me, partner } = couple;
+  const divided = isSpending(kind) && paidBy !== 'joint';
   const payerLabel = t(
     kind === 'refund' || kind === 'income'
       ? 'household.split.receivedBy'
       : 'household.split.paidBy',
-  );
-  const custom = [split, couple.defaultSplit].find(
-    ({ mode }) => mode === 'percent' || mode === 'exact',
   );
   const customLabel = !custom
     ? t('household.split.custom')
     : custom.mode === 'exact'
       ? t('household.split.modes.exact')
       : words.ratio(couple, custom);
-
-  function chooseSplit(choice: 'equal' | 'custom') {
-    if (choice === 'equal') onChange({ split: EQUAL_SPLIT });
-    else if (custom && custom !== split) onChange({ split: custom });
-    else setCustomizing(true);
-  }
 
   return (
     <VStack gap={8} style={styles.fields}>
@@ -81,18 +76,22 @@ export function SharingFields({
           onChange={(payer) => onChange({ paidBy: payer })}
         />
       </Field>
-      {isSpending(kind) && paidBy !== 'joint' && (
+      {divided && (
         <Field label={t('household.split.title')}>
           <Segmented
             label={t('household.split.title')}
             options={[
               { value: 'equal', label: t('household.split.modes.equal') },
               { value: 'custom', label: customLabel },
+              { value: 'income', label: t('household.split.modes.income') },
             ]}
-            value={split === custom ? 'custom' : 'equal'}
-            onChange={chooseSplit}
+            value={choice.value}
+            onChange={choice.choose}
           />
         </Field>
+      )}
+      {divided && choice.fellBack && (
+        <IncomePrompt couple={couple} onFollow={() => choice.choose('income')} />
       )}
       <FieldError message={error} />
       {isSpending(kind) && !error && (
@@ -100,13 +99,13 @@ export function SharingFields({
           {words.shares(couple, { ...money, kind, paidBy, split })}
         </Text>
       )}
-      {customizing && (
+      {choice.customizing && (
         <CustomSplitSheet
           couple={couple}
           money={money}
           split={split}
-          onChange={(next) => onChange({ split: next })}
-          onClose={() => setCustomizing(false)}
+          onChange={setSplit}
+          onClose={choice.stopCustomizing}
         />
       )}
     </VStack>

@@ -1,14 +1,18 @@
+import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { partFor } from '@/domain/household/split';
+import { partFor, splitFor } from '@/domain/household/split';
 import { percentField } from '@/domain/household/splitForm';
 import { useSchemaForm } from '@/src/hooks/common/useSchemaForm';
 import type { Couple } from '@/src/hooks/household/useCouple';
+import { useIncomeGap } from '@/src/hooks/household/useMembership';
 import { useSaveSplitSetting } from '@/src/hooks/household/useSplitSetting';
-import { Button, FormField, Notice, RefusalNotice, Segmented, Sheet } from '../common';
+import { useSplitWords } from '@/src/hooks/household/useSplitWords';
+import { Button, FormField, Notice, RefusalNotice, Segmented, Sheet, Text } from '../common';
+import { IncomePrompt } from './IncomePrompt';
 
-const MODES = ['equal', 'percent'] as const;
+const MODES = ['equal', 'percent', 'income'] as const;
 const percentSchema = z.object({ mine: percentField });
 
 export function SplitSettingSheet({ couple, onClose }: { couple: Couple; onClose(): void }) {
@@ -18,7 +22,12 @@ export function SplitSettingSheet({ couple, onClose }: { couple: Couple; onClose
   const form = useSchemaForm(percentSchema, {
     mine: String(partFor(me.seat, setting.percentA, 100)),
   });
-  const save = useSaveSplitSetting(couple, onClose);
+  const [router, words, gap] = [useRouter(), useSplitWords(), useIncomeGap(couple)];
+  const chosen = splitFor({ ...setting, mode }, couple.household.incomeShareA);
+  const save = useSaveSplitSetting(couple, () => {
+    onClose();
+    if (mode === 'income' && gap?.from === 'me') router.push('/income');
+  });
   const savePercent = form.handleSubmit(({ mine }) =>
     save.run({ mode, percentA: partFor(me.seat, mine, 100) }),
   );
@@ -42,6 +51,15 @@ export function SplitSettingSheet({ couple, onClose }: { couple: Couple; onClose
           maxLength={3}
           selectTextOnFocus
         />
+      )}
+      {mode === 'income' && <IncomePrompt couple={couple} plain />}
+      {chosen.mode === 'income' && (
+        <Text>
+          {t('household.split.byIncomeNow', {
+            name: partner.name,
+            split: words.name(couple, chosen),
+          })}
+        </Text>
       )}
       <Notice message={t('household.split.settingHint')} />
       <RefusalNotice refusal={save.refusal} />

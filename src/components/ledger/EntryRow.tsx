@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { Entry, EntryKind } from '@/domain/ledger/entry';
 import type { Ledger } from '@/domain/ledger/ledger';
 import type { ColorName } from '@/src/constants/colors';
-import { useDayName } from '@/src/hooks/common/useFormat';
+import { useDayName, useFormat } from '@/src/hooks/common/useFormat';
 import { useEntryWords } from '@/src/hooks/ledger/useEntryWords';
-import { Row } from '../common';
+import { Row, Text, Touchable, VStack } from '../common';
+import { RatePending } from '../fx/RateFacts';
+import { EntryPills } from '../reactions/EntryPills';
 import { CategoryTile } from './CategoryTile';
 
 export const AMOUNT_COLORS: Record<EntryKind, ColorName> = {
@@ -25,8 +27,8 @@ export interface EntryRowProps {
 
 export const EntryRow = memo(function EntryRow({ ledger, entry, dated, onOpen }: EntryRowProps) {
   const { t } = useTranslation();
-  const dayName = useDayName();
-  const { category, title, amount, payment } = useEntryWords(ledger, entry);
+  const [dayName, format] = [useDayName(), useFormat()];
+  const { couple, category, title, amount, payment } = useEntryWords(ledger, entry);
   const details = [
     entry.kind !== 'expense' && t(`entry.kinds.${entry.kind}`),
     entry.payee && category?.name,
@@ -34,15 +36,29 @@ export const EntryRow = memo(function EntryRow({ ledger, entry, dated, onOpen }:
   ];
 
   return (
-    <Row
-      testID="entry-row"
-      oneLine
-      leading={<CategoryTile category={category} />}
-      title={title}
-      subtitle={details.filter(Boolean).join(' · ')}
-      value={amount}
-      valueColor={AMOUNT_COLORS[entry.kind]}
-      onPress={() => onOpen(entry.id)}
-    />
+    <Touchable testID="entry-row" onPress={() => onOpen(entry.id)}>
+      <Row
+        oneLine
+        leading={<CategoryTile category={category} />}
+        title={title}
+        subtitle={details.filter(Boolean).join(' · ')}
+        trailing={
+          <VStack align="flex-end">
+            <Text weight="semibold" color={AMOUNT_COLORS[entry.kind]} figures>
+              {amount}
+            </Text>
+            {entry.currency !== ledger.currency && (
+              <>
+                <Text variant="caption" color="quiet" figures>
+                  {format.money(Math.abs(entry.amount), entry.currency)}
+                </Text>
+                <RatePending money={entry} />
+              </>
+            )}
+          </VStack>
+        }
+      />
+      {couple && <EntryPills couple={couple} entryId={entry.id} />}
+    </Touchable>
   );
 });

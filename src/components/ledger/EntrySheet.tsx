@@ -1,11 +1,18 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isSpending, type Entry } from '@/domain/ledger/entry';
 import type { Ledger } from '@/domain/ledger/ledger';
+import { monthOf } from '@/domain/values/day';
 import { useDayName } from '@/src/hooks/common/useFormat';
 import { useSplitWords } from '@/src/hooks/household/useSplitWords';
 import { useEntryActions } from '@/src/hooks/ledger/useEntryActions';
 import { useEntryWords } from '@/src/hooks/ledger/useEntryWords';
+import { useUserId } from '@/src/hooks/session/useSession';
 import { Button, Card, Fact, HStack, Money, Sheet, Text, VStack } from '../common';
+import { RateFacts } from '../fx/RateFacts';
+import { EntryFix } from '../reactions/EntryFix';
+import { EntryReactions } from '../reactions/EntryReactions';
 import { CategoryTile } from './CategoryTile';
 import { AMOUNT_COLORS } from './EntryRow';
 
@@ -20,13 +27,20 @@ export function EntrySheet({ ledger, entry, onClose }: EntrySheetProps) {
   const [dayName, splitWords] = [useDayName(), useSplitWords()];
   const { couple, category, title, payment } = useEntryWords(ledger, entry);
   const actions = useEntryActions(ledger, entry);
+  const [router, userId] = [useRouter(), useUserId()];
+  const [typing, setTyping] = useState(false);
+  const suggestFix = () =>
+    router.push({
+      pathname: '/suggest-fix',
+      params: { id: ledger.id, entry: entry.id, month: monthOf(entry.date) },
+    });
   const closeAnd = (act: () => void) => () => {
     onClose();
     act();
   };
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} sticky={typing} onClose={onClose}>
       <HStack gap={12}>
         <CategoryTile category={category} size={56} />
         <VStack grow>
@@ -47,8 +61,14 @@ export function EntrySheet({ ledger, entry, onClose }: EntrySheetProps) {
         {couple && isSpending(entry.kind) && (
           <Fact label={t('household.split.title')} value={splitWords.shares(couple, entry)} />
         )}
+        <RateFacts money={entry} homeCurrency={ledger.currency} />
+        {couple && entry.ownerId !== userId && (
+          <Fact label={t('couple.addedBy')} value={couple.partner.name} />
+        )}
         {!!entry.note && <Fact label={t('entry.note')} value={entry.note} />}
       </Card>
+      {couple && <EntryFix couple={couple} entry={entry} />}
+      {couple && <EntryReactions couple={couple} entryId={entry.id} onDraftChange={setTyping} />}
       {actions && (
         <HStack>
           <Button
@@ -62,9 +82,12 @@ export function EntrySheet({ ledger, entry, onClose }: EntrySheetProps) {
         </HStack>
       )}
       {!actions && couple && !ledger.archived && (
-        <Text variant="caption" color="quiet" align="center">
-          {t('ledger.authorOnly', { name: couple.partner.name })}
-        </Text>
+        <Button
+          label={t('reactions.fix.suggest')}
+          icon="construct"
+          variant="secondary"
+          onPress={closeAnd(suggestFix)}
+        />
       )}
     </Sheet>
   );

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { monthBalances, type MonthBalance } from '@/domain/household/balance';
 import { settleCall, undoSettlementCall } from '@/domain/household/calls';
+import { lastDayOf } from '@/domain/household/household';
 import { monthOf } from '@/domain/values/day';
 import { feedback } from '../common/feedback';
 import { useAction } from '../common/useAction';
@@ -12,10 +13,10 @@ import { useSync } from '../session/useSession';
 import type { Couple } from './useCouple';
 
 /** Newest first, or null until the whole history is here, since part of it gives a wrong sum. */
-export function useBalances({ ledger: { space } }: Couple): MonthBalance[] | null {
+export function useBalances({ household, ledger: { space } }: Couple): MonthBalance[] | null {
   const summaries = useSummaries(space);
   const settlements = useRecords(space, 'settlements');
-  const month = monthOf(useToday());
+  const month = monthOf(lastDayOf(household, useToday()));
   const complete = [useCoverage(space, 'entries'), useCoverage(space, 'settlements')].every(
     (coverage) => coverage === 'all',
   );

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { seatOf, type Household } from '@/domain/household/household';
 import {
   DEFAULT_SPLIT_SETTING,
@@ -34,9 +34,15 @@ export interface Couple {
   defaultSplit: Split;
 }
 
+export const personIn = ({ me, partner }: Couple, seat: Seat): Partner =>
+  seat === me.seat ? me : partner;
+
+/** "You", or the partner's name. */
+export const nameIn = ({ me, partner }: Couple, seat: Seat): string =>
+  seat === me.seat ? t('common.you') : partner.name;
+
 /** Any ledger's id may be given, since a household's ledger has the household's id. */
 export function useCouple(householdId: string | null | undefined): Couple | null {
-  const { t } = useTranslation();
   const userId = useUserId();
   const household = useRecord(ROOT, 'households', householdId);
   const setting =
@@ -59,7 +65,7 @@ export function useCouple(householdId: string | null | undefined): Couple | null
       setting,
       defaultSplit: splitFor(setting, household.incomeShareA),
     };
-  }, [household, setting, userId, t]);
+  }, [household, setting, userId]);
 }
 
 export const useCurrentCouple = (): Couple | null => useCouple(useStanding().householdId);

@@ -71,6 +71,49 @@ export const household = {
     receivedBy: 'Went to',
     joint: 'Joint',
     jointHint: 'Counts in the budget and makes no debt.',
+    byIncome: '{{mine}} / {{theirs}} by income',
+    byIncomeNow: 'You and {{name}} split {{split}}. It follows any change to either income.',
+  },
+  income: {
+    title: 'Your income',
+    given: 'Added. Only you can read it',
+    notGiven: 'Add it to split by income',
+    amount: 'Monthly income',
+    hint: 'What you take home. Leave it empty to remove it.',
+    private: 'Only you can read this amount.',
+    consent: 'Use it to split with {{name}}',
+    consentHint:
+      '{{name}} sees only the ratio, but could work out your income from it. It is used once you have both agreed.',
+    gaps: {
+      me: {
+        income: 'Split equally until you add your income.',
+        consent: 'Split equally until you agree to use your income.',
+      },
+      partner: {
+        income: 'Split equally until {{name}} adds their income.',
+        consent: 'Split equally until {{name}} agrees to use their income.',
+      },
+    },
+    fill: { income: 'Add income', consent: 'Review' },
+  },
+  unlink: {
+    open: 'Unlink from {{name}}',
+    title: 'Unlink from {{name}}?',
+    message:
+      'You can both still read the ledger, lists and goals, but nothing in them can be changed or settled again. Shared recurring entries stop, and Plus is no longer shared. This can’t be undone.',
+    unsettled: '{{owes}} {{amount}}, which will stay as the closing balance.',
+    confirm: 'Unlink',
+  },
+  past: {
+    title: 'Past households',
+    hint: 'Kept for you to read',
+    with: 'With {{name}}',
+    ended: 'Unlinked on {{day}}. You can both read this, and nobody can change it.',
+    closing: 'Closing balance',
+    entries: 'Entries',
+    space: 'Lists and goals',
+    emptyTitle: 'No past households',
+    emptyHint: 'A household that you unlink from stays here for you to read.',
   },
 } as const;
 

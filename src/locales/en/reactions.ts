@@ -1,1 +1,40 @@
-export const reactions = {} as const;
+export const reactions = {
+  yours: 'Your reaction',
+  emojis: {
+    '❤️': 'Love',
+    '👍': 'Thumbs up',
+    '😋': 'Yum',
+    '🎉': 'Celebrate',
+    '😅': 'Oops',
+    '🤔': 'Wondering',
+  },
+  note: 'Quick note',
+  notePlaceholder: 'Say something to {{name}}',
+  noteLength: '{{length}} of {{max}} characters',
+  send: 'Send note',
+  removeNote: 'Remove note',
+  said: '{{who}}: {{words}}',
+  fix: {
+    suggest: 'Suggest a fix',
+    intro:
+      'Only {{name}} can change this entry. Say what it should be, and they accept with a tap.',
+    message: 'Why (optional)',
+    send: 'Send suggestion',
+    sent: 'Suggested to {{name}}',
+    theirs: '{{name}} suggests a fix',
+    theirsTo: '{{name}} suggests a fix to {{title}}',
+    waiting: 'Fix waiting for {{name}}',
+    accept: 'Accept',
+    decline: 'Decline',
+    withdraw: 'Withdraw',
+    accepted: 'Fix accepted',
+    declined: 'Fix declined',
+    answered: {
+      accepted: '{{name}} accepted your fix.',
+      declined: '{{name}} kept the entry as it was.',
+    },
+    quoted: '“{{message}}”',
+    alreadySo: 'The entry already says this.',
+    outdated: 'The entry has changed since, so this no longer applies.',
+  },
+} as const;

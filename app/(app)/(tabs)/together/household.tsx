@@ -1,7 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
+import { CoupleRoute } from '@/src/components/household/CoupleRoute';
 import { HouseholdScreen } from '@/src/components/household/HouseholdScreen';
 
 export default function HouseholdRoute() {
-  const { id, month } = useLocalSearchParams<{ id?: string; month?: string }>();
-  return <HouseholdScreen id={id} month={month} />;
+  return <CoupleRoute screen={HouseholdScreen} />;
 }

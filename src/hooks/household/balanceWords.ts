@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { seenFrom, type SettlementFields } from '@/domain/household/balance';
 import type { Amount } from '@/domain/values/money';
-import type { Couple } from '@/src/hooks/household/useCouple';
+import type { Couple } from './useCouple';
 
 export function whoOwes({ me, partner: { name } }: Couple, owedToA: Amount): string {
   if (owedToA === 0) return t('household.balance.even');

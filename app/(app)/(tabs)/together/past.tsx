@@ -1,0 +1,1 @@
+export { PastHouseholdsScreen as default } from '@/src/components/household/PastHouseholdsScreen';
