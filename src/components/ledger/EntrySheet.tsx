@@ -9,6 +9,7 @@ import { useSplitWords } from '@/src/hooks/household/useSplitWords';
 import { useEntryActions } from '@/src/hooks/ledger/useEntryActions';
 import { useEntryWords } from '@/src/hooks/ledger/useEntryWords';
 import { useUserId } from '@/src/hooks/session/useSession';
+import { ReceiptLink } from '../capture/ReceiptLink';
 import { Button, Card, Fact, HStack, Money, Sheet, Text, VStack } from '../common';
 import { RateFacts } from '../fx/RateFacts';
 import { EntryFix } from '../reactions/EntryFix';
@@ -66,6 +67,7 @@ export function EntrySheet({ ledger, entry, onClose }: EntrySheetProps) {
           <Fact label={t('couple.addedBy')} value={couple.partner.name} />
         )}
         {!!entry.note && <Fact label={t('entry.note')} value={entry.note} />}
+        <ReceiptLink entry={entry} />
       </Card>
       {couple && <EntryFix couple={couple} entry={entry} />}
       {couple && <EntryReactions couple={couple} entryId={entry.id} onDraftChange={setTyping} />}
