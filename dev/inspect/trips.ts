@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { settleTrip } from '@/domain/trips/settlement';
+import { balancesOf } from '@/domain/trips/balances';
+import { planOf } from '@/domain/trips/settlement';
 import { MAX_TRIP_PEOPLE } from '@/domain/trips/trip';
 import { currencySchema, decimalsOf } from '@/domain/values/currency';
 import { fromDecimal, MAX_AMOUNT, toDecimal } from '@/domain/values/money';
@@ -34,7 +35,7 @@ const tripSchema = z
   });
 
 function settle({ currency, members, expenses }: z.infer<typeof tripSchema>) {
-  const { balances, plan } = settleTrip({
+  const { balances } = balancesOf({
     places: members.map((id) => ({ id, kind: 'member', keptRemainder: 0 })),
     poolHolder: '',
     contributions: [],
@@ -56,7 +57,7 @@ function settle({ currency, members, expenses }: z.infer<typeof tripSchema>) {
     nets: Object.fromEntries(
       balances.map(({ placeId, net }) => [placeId, toDecimal(net, currency)]),
     ),
-    transfers: plan.map(({ from, to, amount }) => ({
+    transfers: planOf(balances, []).map(({ from, to, amount }) => ({
       from,
       to,
       amount: toDecimal(amount, currency),

@@ -6,7 +6,7 @@ import type { PoolContribution } from './records';
 
 export type Payment = Pick<PoolContribution, 'id' | 'date' | 'amount' | 'currency' | 'amountHome'>;
 
-export interface Cash {
+interface Cash {
   amount: Amount;
   currency: string;
 }
@@ -14,7 +14,8 @@ export interface Cash {
 const oldestFirst = (payments: readonly Payment[]) =>
   [...payments].sort((a, b) => compareText(a.date, b.date) || compareText(a.id, b.id));
 
-const cashOf = (payments: readonly Payment[]) => sumOf(payments, ({ amount }) => amount);
+export const cashOf = (payments: readonly Payment[]): Amount =>
+  sumOf(payments, ({ amount }) => amount);
 
 export const homeValueOf = (payments: readonly Payment[]): Amount =>
   sumOf(payments, ({ amountHome }) => amountHome);

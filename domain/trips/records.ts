@@ -3,7 +3,7 @@ import type { Stored } from '../records/envelope';
 import { convertedSchema } from '../values/conversion';
 import { daySchema } from '../values/day';
 import { positiveAmountSchema, sumOf, unsignedAmountSchema } from '../values/money';
-import { optionalText } from '../values/text';
+import { compareText, optionalText } from '../values/text';
 import { MAX_TRIP_PEOPLE, placeIdSchema } from './trip';
 
 export const MAX_TITLE_LENGTH = 80;
@@ -13,6 +13,11 @@ const paymentSchema = convertedSchema.extend({
   amountHome: unsignedAmountSchema,
   date: daySchema,
 });
+
+type StoredPayment = Stored<z.infer<typeof paymentSchema>>;
+
+export const latestFirst = (a: StoredPayment, b: StoredPayment): number =>
+  compareText(b.date, a.date) || b.createdAt - a.createdAt || compareText(a.id, b.id);
 
 export const shareModeSchema = z.enum(['equal', 'weighted', 'exact']);
 export type ShareMode = z.infer<typeof shareModeSchema>;

@@ -1,7 +1,7 @@
 import { Refusal } from '../server/refusal';
+import { fold } from '../values/text';
 import type { TripSums } from './balances';
 import {
-  isNameTaken,
   isPresent,
   MAX_PLACES,
   MAX_TRIP_PEOPLE,
@@ -19,8 +19,8 @@ export function requireRoom(places: readonly TripPlace[]) {
 
 /** Two guests of one name could not be told apart in a list of who pays whom. */
 export function requireFreeName(places: readonly TripPlace[], name: string) {
-  const names = places.filter(isPresent).map((place) => place.name);
-  if (isNameTaken(name, names)) throw new Refusal('tripNameTaken', { name });
+  const names = places.filter(isPresent).map((place) => fold(place.name));
+  if (names.includes(fold(name))) throw new Refusal('tripNameTaken', { name });
 }
 
 export const withPlaceChanged = (places: TripPlace[], id: string, changes: Partial<TripPlace>) =>
@@ -45,6 +45,10 @@ export function withMember(
   const place: TripPlace = { id, kind: 'member', ...person, namedBy: id, keptRemainder: 0 };
   return heldId ? withPlaceChanged(places, id, place) : [...places, place];
 }
+
+/** The places of a new trip, its organiser's first. */
+export const firstPlaces = (organiser: { userId: string; name: string }, guests: string[]) =>
+  guests.reduce((places, name) => withGuest(places, name, placeIdAt(0)), withMember([], organiser));
 
 /** What changes when someone goes. Their place stays, and every balance stays as it was. */
 export function afterDeparture(trip: TripFields, placeId: string, { balances, pool }: TripSums) {

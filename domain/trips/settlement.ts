@@ -1,6 +1,6 @@
 import { sumOf } from '../values/money';
 import { compareText } from '../values/text';
-import { balancesOf, type TripBook } from './balances';
+import type { TripBook } from './balances';
 import { fewestTransfers, type Net, type Transfer } from './transfers';
 
 type Repayments = TripBook['repayments'];
@@ -31,7 +31,7 @@ function planPaidBy(repayments: Repayments, nets: readonly Net[]): PlannedTransf
  * Planning afresh after each payment could reshuffle who pays whom. So the plan is the oldest one
  * that every repayment since has followed, and only a change to the sums replaces it.
  */
-function planOf(nets: readonly Net[], repayments: Repayments): PlannedTransfer[] {
+export function planOf(nets: readonly Net[], repayments: Repayments): PlannedTransfer[] {
   const netOf = new Map(nets.map(({ placeId, net }) => [placeId, net]));
   const newestFirst = [...repayments].sort(
     (a, b) => b.sequence - a.sequence || compareText(b.id, a.id),
@@ -52,12 +52,6 @@ function planOf(nets: readonly Net[], repayments: Repayments): PlannedTransfer[]
 }
 
 export const transferKey = ({ from, to, amount }: Transfer): string => `${from}_${to}_${amount}`;
-
-export function settleTrip(book: TripBook) {
-  const sums = balancesOf(book);
-  return { ...sums, plan: planOf(sums.balances, book.repayments) };
-}
-export type TripSettlement = ReturnType<typeof settleTrip>;
 
 /**
  * Payer and payee may both mark one transfer paid, each without signal. Both derive this id, so it

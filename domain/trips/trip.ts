@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Stored } from '../records/envelope';
 import { currencySchema } from '../values/currency';
 import { amountSchema } from '../values/money';
-import { fold, idSchema, MAX_NAME_LENGTH, optionalText } from '../values/text';
+import { idSchema, MAX_NAME_LENGTH, optionalText } from '../values/text';
 
 /** Members and guests together. */
 export const MAX_TRIP_PEOPLE = 50;
@@ -52,9 +52,6 @@ export const isPresent = ({ kind }: Pick<TripPlace, 'kind'>): boolean => kind !=
 
 export const placeOfUser = ({ places }: Roster, userId: string): TripPlace | undefined =>
   places.find((place) => place.kind === 'member' && place.userId === userId);
-
-export const isNameTaken = (name: string, names: readonly string[]): boolean =>
-  names.map(fold).includes(fold(name));
 
 export const rosterFields = (places: TripPlace[]) => ({
   places,

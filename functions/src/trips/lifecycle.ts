@@ -3,7 +3,7 @@ import type { Standing } from '@/domain/account/collections';
 import type { Stored } from '@/domain/records/envelope';
 import { Refusal } from '@/domain/server/refusal';
 import type { NewTrip } from '@/domain/trips/calls';
-import { withGuest, withMember } from '@/domain/trips/roster';
+import { firstPlaces } from '@/domain/trips/roster';
 import { placeIdAt, rosterFields } from '@/domain/trips/trip';
 import { readProfile, readStanding, updateStanding } from '../account/standing';
 import { transact, type Writes } from '../platform/records';
@@ -50,10 +50,7 @@ export const createTrip = (
 
     const { displayName } = await readProfile(userId, transaction);
     const me = placeIdAt(0);
-    const places = guests.reduce(
-      (seated, guest) => withGuest(seated, guest, me),
-      withMember([], { userId, name: displayName }),
-    );
+    const places = firstPlaces({ userId, name: displayName }, guests);
     listTrip(transaction, await claimActiveTrip(transaction, userId, now), tripId, now);
 
     const roles = { namedBy: me, organiser: me, poolHolder: me, openedBy: me };

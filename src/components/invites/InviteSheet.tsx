@@ -11,15 +11,17 @@ import { Button, CodeBoxes, Sheet, Text } from '../common';
 
 export function InviteSheet({
   invite: { code, expiresAt },
+  title,
   onClose,
 }: {
   invite: IssuedInvite;
+  title?: string;
   onClose(): void;
 }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'household.invite' });
   const [format, copy] = [useFormat(), useCopy()];
   return (
-    <Sheet title={t('title')} onClose={onClose}>
+    <Sheet title={title ?? t('title')} onClose={onClose}>
       {/* Dark on light in both modes, which is what scanners expect. */}
       <View accessible role="img" aria-label={t('qr')} style={styles.qr}>
         <QRCode

@@ -11,6 +11,7 @@ import { feedback } from '../common/feedback';
 import { haptics } from '../common/haptics';
 import { useAction } from '../common/useAction';
 import { useCaller } from '../common/useCaller';
+import { useTripArrival } from '../trips/useTrips';
 
 export function useCreateInvite() {
   const call = useCaller();
@@ -23,12 +24,18 @@ export function useCreateInvite() {
 
 export function useRedeemInvite() {
   const { t } = useTranslation();
-  const [call, router] = [useCaller(), useRouter()];
+  const [call, router, tripArrival] = [useCaller(), useRouter(), useTripArrival()];
   return useAction(
     async (code: string) => {
-      await call(redeemInviteCall, { code });
-      feedback.done(t('household.link.linked'));
-      router.dismissTo('/together');
+      const { kind, targetId } = await call(redeemInviteCall, { code });
+      if (kind === 'trip') {
+        await tripArrival(targetId);
+        feedback.done(t('trips.joined'));
+        router.replace(`/trips/${targetId}`);
+      } else {
+        feedback.done(t('household.link.linked'));
+        router.dismissTo('/together');
+      }
     },
     { onRefused: haptics.warning },
   );
