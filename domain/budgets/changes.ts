@@ -1,4 +1,5 @@
 import type { Month } from '../values/day';
+import { MAX_AMOUNT } from '../values/money';
 import { budgetIn, type Budget } from './budget';
 
 /** The records that make a limit hold from its month on, over any that was set for a later one. */
@@ -30,4 +31,32 @@ export function keptAcross(
     const { limit = null, rollover = false } = inForce ?? {};
     return { ...scope, from: becomes, limit, rollover };
   });
+}
+
+/**
+ * A deleted category's limit goes with its entries, in each month where the heir has a limit to
+ * add it to. Otherwise those months would turn overspent, and a rollover would carry that forward.
+ * Gives the heir's records as they become, and as they were.
+ */
+export function limitsJoined(
+  budgets: readonly Budget[],
+  ledgerId: string,
+  deletedId: string,
+  heirId: string,
+): { joined: Budget[]; apart: Budget[] } {
+  const inForce = (categoryId: string, month: Month) =>
+    budgetIn(budgets, { ledgerId, categoryId }, month);
+  const changesOf = (id: string) =>
+    budgets.filter(({ categoryId }) => categoryId === id).map(({ from }) => from);
+  if (changesOf(deletedId).length === 0) return { joined: [], apart: [] };
+
+  const apart = [...new Set([...changesOf(deletedId), ...changesOf(heirId)])].flatMap((from) => {
+    const { limit, rollover = false } = inForce(heirId, from) ?? {};
+    return limit ? [{ ledgerId, categoryId: heirId, from, limit, rollover }] : [];
+  });
+  const joined = apart.map((own) => ({
+    ...own,
+    limit: Math.min(MAX_AMOUNT, own.limit + (inForce(deletedId, own.from)?.limit ?? 0)),
+  }));
+  return { joined, apart };
 }

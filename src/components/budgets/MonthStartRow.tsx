@@ -6,9 +6,8 @@ import { useFormat } from '@/src/hooks/common/useFormat';
 import { useBudgetMonth } from '@/src/hooks/ledger/useTotals';
 import { useEditLedger } from '@/src/hooks/subLedgers/useEditLedger';
 import { Button, IconTile, Notice, RefusalNotice, Row, Sheet, Text } from '../common';
-import { ChoiceGrid } from '../plan/ChoiceGrid';
+import { DayGrid } from '../recurring/DayGrid';
 
-const DAYS = Array.from({ length: 31 }, (_, index) => index + 1);
 const IN_EVERY_MONTH = 28;
 
 function MonthStartSheet({ ledger, onClose }: { ledger: Ledger; onClose(): void }) {
@@ -23,18 +22,7 @@ function MonthStartSheet({ ledger, onClose }: { ledger: Ledger; onClose(): void 
       <Text variant="secondary" color="quiet">
         {t('budgets.start.hint')}
       </Text>
-      <ChoiceGrid
-        label={t('budgets.start.title')}
-        options={DAYS}
-        value={monthStartDay}
-        onChange={setDay}
-        nameOf={(count) => t('budgets.start.day', { count, ordinal: true })}
-        draw={(day, chosen) => (
-          <Text weight={chosen ? 'bold' : 'regular'} color={chosen ? 'accent' : 'text'}>
-            {day}
-          </Text>
-        )}
-      />
+      <DayGrid label={t('budgets.start.title')} value={monthStartDay} onChange={setDay} />
       <Notice
         icon="calendar"
         message={t(`budgets.start.${monthStartDay > IN_EVERY_MONTH ? 'runsOrLastDay' : 'runs'}`, {

@@ -41,7 +41,12 @@ export function TotalCard({ month: { total, spent, range }, currency, onEdit }: 
           <Text variant="secondary" color="quiet">
             {t(total.left < 0 ? 'home.over' : running ? 'budgets.leftToSpend' : 'budgets.leftOver')}
           </Text>
-          <Money amount={Math.abs(total.left)} currency={currency} color={alarm} smallDecimals />
+          <Money
+            amount={Math.abs(total.left)}
+            currency={currency}
+            color={total.left < 0 ? 'danger' : 'text'}
+            smallDecimals
+          />
         </VStack>
         {onEdit && <IconButton icon="pencil" label={t('budgets.editMonthly')} onPress={onEdit} />}
       </HStack>

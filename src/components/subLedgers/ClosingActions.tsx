@@ -13,7 +13,8 @@ import { Button, Dialog, Notice, RefusalNotice } from '../common';
 export function ClosingActions({ ledger }: { ledger: Ledger }) {
   const { t } = useTranslation();
   const [manage, goBack, count] = [useManageLedger(), useGoBack(), useEntryCount(ledger)];
-  const [asking, setAsking] = useState(false);
+  // The question keeps the count it was asked with while the entries go.
+  const [asking, setAsking] = useState<{ count: number } | null>(null);
   const { id: ledgerId, kind, archived } = ledger;
   const name = ledgerName(ledger);
   const [shelving, removal] = [
@@ -30,7 +31,7 @@ export function ClosingActions({ ledger }: { ledger: Ledger }) {
   );
   const remove = useAction(async () => {
     await manage({ action: 'delete', ledgerId });
-    setAsking(false);
+    setAsking(null);
     feedback.done(t(`subLedgers.${removal}.done`, { name }));
     if (kind === 'sub') goBack();
   });
@@ -55,19 +56,19 @@ export function ClosingActions({ ledger }: { ledger: Ledger }) {
         variant="danger"
         busy={remove.pending}
         disabled={count === null}
-        onPress={() => setAsking(true)}
+        onPress={() => count !== null && setAsking({ count })}
       />
-      {asking && count !== null && (
+      {asking && (
         <Dialog
           title={t(`subLedgers.${removal}.title`, { name })}
-          message={t('subLedgers.loses', { count })}
+          message={t('subLedgers.loses', { count: asking.count })}
           confirmLabel={t(`subLedgers.${removal}.action`)}
           cancelLabel={remove.pending ? t('common.close') : undefined}
           destructive
           busy={remove.pending}
           refusal={remove.refusal}
           onConfirm={remove.run}
-          onCancel={() => setAsking(false)}
+          onCancel={() => setAsking(null)}
         />
       )}
     </>

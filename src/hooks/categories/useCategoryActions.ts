@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
+import type { Budget } from '@/domain/budgets/budget';
+import { limitsJoined } from '@/domain/budgets/changes';
 import { categoryIdOf, otherCategoryId, type Category } from '@/domain/ledger/category';
 import { placeAt } from '@/domain/ledger/categoryOrder';
 import type { Ledger } from '@/domain/ledger/ledger';
 import { saving } from '@/src/sync/changes';
+import { booksIn } from '../budgets/booksIn';
+import { savingBudgets } from '../budgets/useSetLimits';
 import { feedback } from '../common/feedback';
 import { useCategories } from '../ledger/useCategories';
 import { useSync } from '../session/useSession';
@@ -13,8 +17,11 @@ export type CategoryLook = Pick<Category, 'name' | 'icon' | 'hue' | 'forIncome'>
 export function useCategoryActions(ledger: Ledger) {
   const { t } = useTranslation();
   const [sync, { list }] = [useSync(), useCategories(ledger)];
-  const save = (categories: Category[]) =>
-    sync.commit(categories.map((each) => saving(ledger.space, 'categories', each.id, each)));
+  const save = (categories: Category[], budgets: Budget[] = []) =>
+    sync.commit([
+      ...savingBudgets(ledger, budgets),
+      ...categories.map((each) => saving(ledger.space, 'categories', each.id, each)),
+    ]);
 
   return {
     add(look: CategoryLook) {
@@ -28,9 +35,11 @@ export function useCategoryActions(ledger: Ledger) {
       void save(placeAt(list, category, position)).catch(feedback.failed),
     /** Its entries, rules and templates follow `mergedInto`, so none of them is rewritten. */
     async remove(category: Category, heir: Category) {
-      await save([{ ...category, mergedInto: heir.id }]);
+      const { budgets } = booksIn(sync.store.getState(), ledger);
+      const { joined, apart } = limitsJoined(budgets, ledger.id, category.id, heir.id);
+      await save([{ ...category, mergedInto: heir.id }], joined);
       const message = t('categories.deleted', { name: category.name, heir: heir.name });
-      feedback.undoable(message, () => save([category]));
+      feedback.undoable(message, () => save([category], apart));
     },
   };
 }

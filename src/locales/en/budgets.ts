@@ -1,6 +1,6 @@
 export const budgets = {
   monthly: 'Monthly budget',
-  fromNowOn: 'Applies from this month on. Earlier months keep what they had.',
+  fromNowOn: 'From this month on. Earlier months don’t change.',
   editMonthly: 'Edit the monthly budget',
   leftToSpend: 'Left to spend',
   leftOver: 'Left over',
@@ -29,7 +29,7 @@ export const budgets = {
   },
   start: {
     title: 'Month starts on',
-    hint: 'Choose your payday, and budgets run from one to the next.',
+    hint: 'Budgets can run from payday to payday.',
     day_ordinal_one: '{{count}}st',
     day_ordinal_two: '{{count}}nd',
     day_ordinal_few: '{{count}}rd',

@@ -15,7 +15,8 @@ export const categories = {
   moveDown: 'Move {{name}} down',
   delete: 'Delete category',
   deleteTitle: 'Delete {{name}}',
-  deleteHint: 'Choose where its entries, rules and templates go. Its limit is not carried along.',
+  deleteHint:
+    'Choose where its entries, rules and templates go. If both have a limit, the two are added up.',
   moveTo: 'Move to {{name}}',
   deleted: '{{name}} deleted. Its entries are now in {{heir}}.',
   hues: {

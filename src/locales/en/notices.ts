@@ -26,7 +26,7 @@ export const notices = {
     reached: '{{spent}} of {{limit}}, with nothing left.',
     over: '{{spent}} of {{limit}}, which is {{gap}} over.',
   },
-  masked: 'Open Twopurse to see the amounts.',
+  masked: '••• of •••',
   inOneLine: '{{title}}: {{detail}}',
   inLedger: '{{ledger}} · {{text}}',
   when: '{{day}}, {{time}}',
