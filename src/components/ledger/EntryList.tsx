@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { spendingOf, type Entry } from '@/domain/ledger/entry';
 import type { Ledger } from '@/domain/ledger/ledger';
 import type { Day } from '@/domain/values/day';
@@ -18,8 +17,6 @@ type Item = { key: string } & (
   | { type: 'day'; day: Day; spent: Amount }
   | { type: 'entry'; entry: Entry; first: boolean; last: boolean }
 );
-
-const KEEP_SCROLL_OFFSET = { disabled: true };
 
 const itemsOf = (entries: readonly Entry[]): Item[] =>
   [...groupBy(entries, ({ date }) => date)].flatMap(([day, ofDay]): Item[] => [
@@ -112,12 +109,11 @@ export function EntryList({ ledger, entries, header, empty }: EntryListProps) {
 
   return (
     <>
-      <FlashList
+      <FlatList
         data={items}
         renderItem={renderItem}
-        keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
-        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        initialNumToRender={12}
+        windowSize={3}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
         keyboardShouldPersistTaps="handled"

@@ -19,6 +19,9 @@ type OpenPhone = (person: { id: string } | null, options?: PhoneOptions) => Prom
 /** How the browser and Firestore report a refused call or a cut network, which tests cause. */
 const EXPECTED_NOISE = /Failed to load resource|Could not reach Cloud Firestore/;
 
+/** Firestore's browser transport looks for this image when its stream is cut. It never resolves. */
+const FIRESTORE_PROBE = /\/cleardot\.gif/;
+
 /** Every test fails on a console error, an uncaught exception or a request to the outside. */
 export const test = base.extend<{ openPhone: OpenPhone }>({
   openPhone: async ({ browser }, provide) => {
@@ -34,7 +37,8 @@ export const test = base.extend<{ openPhone: OpenPhone }>({
       });
       context.on('request', (request) => {
         const { hostname } = new URL(request.url());
-        if (hostname && hostname !== HOST) faults.push(`Outside request: ${request.url()}`);
+        if (hostname && hostname !== HOST && !FIRESTORE_PROBE.test(request.url()))
+          faults.push(`Outside request: ${request.url()}`);
       });
       if (clock) await context.clock.install({ time: clock });
 

@@ -96,6 +96,8 @@ export class Phone {
 
   /** Cuts the network. The app's own files still load, as they do on a phone. */
   async goOffline() {
+    // Chromium treats a page served this way as foreign, and would keep it from the emulators.
+    await this.page.context().grantPermissions(['local-network-access']);
     await this.page.context().route(`${urlOf(ports.app)}/**`, (route) => {
       const file = path.join(
         WEB_EXPORT,

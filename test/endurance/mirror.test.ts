@@ -1,0 +1,177 @@
+import { entryFields } from '@/dev/seed/entryFields';
+import { addCouple, addPerson } from '@/dev/seed/people';
+import { addEntries, changeRecord } from '@/dev/seed/records';
+import { ROOT } from '@/domain/records/space';
+import { MINUTE } from '@/domain/values/duration';
+import { records } from '@/functions/src/platform/records';
+import type { Remote } from '@/src/api/remote';
+import { creating, saving } from '@/src/sync/changes';
+import { times } from '../functions/support';
+import { addDevice, eventually } from './device';
+
+const OLD = '2020-03-10';
+const holds = (sync, space, count: number) =>
+  eventually(async () => expect(await sync.read(space, 'entries')).toHaveLength(count));
+
+/** Notes what is listened to and what arrives, with the server's clock past the overlap. */
+function watched(remote: Remote) {
+  const log = { listeningTo: [] as string[], answered: 0, arrived: [] };
+  const watching: Remote = {
+    ...remote,
+    serverTime: async () => Date.now() + 2 * MINUTE,
+    async fetchDatedFrom(place, first) {
+      const fetched = await remote.fetchDatedFrom(place, first);
+      log.arrived.push(...fetched);
+      return fetched;
+    },
+    listen(place, from, listener) {
+      log.listeningTo.push(place.space);
+      return remote.listen(place, from, {
+        ...listener,
+        onChanges(changes) {
+          log.answered += Number(changes.current);
+          log.arrived.push(...changes.records);
+          listener.onChanges(changes);
+        },
+      });
+    },
+  };
+  return { log, remote: watching };
+}
+
+/** Opens a device until every cursor has passed all that is stored, and closes it. */
+async function catchUp(device, space) {
+  const startedAt = Date.now();
+  const { log, remote } = watched(device.remote);
+  const sync = await device.open({ remote });
+  await eventually(() => {
+    const cursors = JSON.parse(device.storage.values.get(device.storage.keysWith('|cursors|')[0]));
+    expect(cursors).toHaveProperty([`${space}:entries`]);
+    expect(Object.values<any>(cursors).filter(({ since }) => since < startedAt)).toEqual([]);
+  });
+  await sync.close();
+  return log;
+}
+
+it('pages a long history to a new phone with this month first, then rereads none of it', async () => {
+  const { maya, household } = await addCouple();
+  // Rows of an import set off no trigger's work, and share a server time by the batch.
+  await addEntries(
+    maya,
+    household,
+    times(620, () => ({ cost: '1', date: OLD, importId: 'old' })),
+  );
+  await addEntries(maya, household, [{ cost: '2', payee: 'Today' }]);
+  const device = await addDevice(maya);
+  const { arrived } = await catchUp(device, household.space);
+  expect(arrived.find((record) => 'payee' in record).payee).toBe('Today');
+
+  const { log, remote } = watched(device.remote);
+  const sync = await device.open({ remote });
+  await eventually(() => expect(log.answered).toBe(log.listeningTo.length));
+  expect(log.arrived.filter((record) => 'payee' in record)).toEqual([]);
+  expect(log.listeningTo.length + log.arrived.length).toBeLessThanOrEqual(60);
+
+  const { shards, summaries } = sync.store.getState();
+  expect(shards).not.toHaveProperty([`${household.space}:entries:2020-03`]);
+  expect(summaries[household.space]['2020-03'].shared.paid.a).toBe(62_000);
+  await holds(sync, household.space, 621);
+});
+
+it('takes a re-dated entry out of a month that is not loaded', async () => {
+  const maya = await addPerson('Maya');
+  const [{ id }] = await addEntries(maya, maya.personal, [{ cost: '5', date: OLD }]);
+  const device = await addDevice(maya);
+  await catchUp(device, maya.space);
+  await changeRecord(maya.space, 'entries', id, { date: '2021-07-01' });
+
+  const sync = await device.open({
+    remote: {
+      ...device.remote,
+      listen: (place, _, listener) => device.remote.listen(place, { time: 0 }, listener),
+    },
+  });
+  await eventually(() =>
+    expect(sync.store.getState().summaries[maya.space]['2020-03'].ledgers).toEqual({}),
+  );
+  expect(await sync.read(maya.space, 'entries')).toMatchObject([{ id, date: '2021-07-01' }]);
+});
+
+it('keeps a past household without listening to it', async () => {
+  const { maya, household } = await addCouple();
+  await addEntries(maya, household, [{ cost: '5' }]);
+  await changeRecord(ROOT, 'households', household.id, { status: 'ended' });
+  const device = await addDevice(maya);
+  await catchUp(device, household.space);
+
+  const { log, remote } = watched(device.remote);
+  await holds(await device.open({ remote }), household.space, 1);
+  expect(new Set(log.listeningTo)).toEqual(new Set([maya.space, ROOT]));
+});
+
+it('drops what was removed for good once the epoch rises', async () => {
+  const { maya, theo, household } = await addCouple();
+  const [gone] = await addEntries(theo, household, [{ cost: '5', payee: 'Erased' }, { cost: '6' }]);
+  const device = await addDevice(maya);
+  const sync = await device.open();
+  await holds(sync, household.space, 2);
+
+  await records(household.space, 'entries').ref.doc(gone.id).delete();
+  await changeRecord(ROOT, 'households', household.id, { epoch: 1 });
+  await holds(sync, household.space, 1);
+  await sync.close();
+  expect(
+    device.storage
+      .keysWith(':entries:')
+      .map((key) => device.storage.values.get(key))
+      .join(),
+  ).not.toContain('Erased');
+});
+
+it('steps over one refused edit in a batch, which then counts in no sum', async () => {
+  const maya = await addPerson('Maya');
+  const sync = await (await addDevice(maya)).open();
+  const ledgerOf = (index: number) =>
+    index === 3 ? { ...maya.personal, id: 'gone' } : maya.personal;
+  await sync.commit(
+    times(9, (index) =>
+      creating(
+        maya.space,
+        'entries',
+        `row${index}`,
+        entryFields(maya, ledgerOf(index), { cost: '1' }),
+      ),
+    ),
+  );
+  await sync.allSent();
+
+  expect(sync.store.getState().refused).toMatchObject([
+    { edit: { recordId: 'row3' }, reason: 'notAllowed' },
+  ]);
+  expect(await records(maya.space, 'entries').list()).toHaveLength(8);
+  await holds(sync, maya.space, 8);
+});
+
+it('refuses nothing when two devices write one entry at the same moment', async () => {
+  const maya = await addPerson('Maya');
+  const [entry] = await addEntries(maya, maya.personal, [{ cost: '5' }]);
+  const syncs = [await (await addDevice(maya)).open(), await (await addDevice(maya)).open()];
+  for (const sync of syncs) await holds(sync, maya.space, 1);
+
+  for (let round = 0; round < 5; round++) {
+    await Promise.all(
+      syncs.map((sync, index) =>
+        sync.commit(
+          saving(maya.space, 'entries', entry.id, { ...entry, note: `${round}.${index}` }),
+        ),
+      ),
+    );
+  }
+  await Promise.all(syncs.map((sync) => sync.allSent()));
+  const { note } = await records(maya.space, 'entries').get(entry.id);
+  expect(note).toMatch(/^4/);
+  for (const sync of syncs) {
+    expect(sync.store.getState().refused).toEqual([]);
+    await eventually(() => expect(sync.find(maya.space, 'entries', entry.id).note).toBe(note));
+  }
+});

@@ -1,0 +1,86 @@
+import type { Faker } from '@faker-js/faker';
+import type { Person } from '@/dev/seed/people';
+import { Refusal } from '@/domain/server/refusal';
+import { DAY, HOUR } from '@/domain/values/duration';
+import type { Remote } from '@/src/api/remote';
+import type { KeyValueStorage } from '@/src/services/storage';
+import type { Sync } from '@/src/sync/sync';
+import { createQueue } from '@/src/sync/timing';
+import { addDevice } from './device';
+import type { Model } from './model';
+
+const CLOCK_ERRORS = [-365 * DAY, -2 * HOUR, 2 * HOUR, 365 * DAY];
+const never = () => new Promise<never>(() => undefined);
+
+// One send at a time, so that the model knows their order.
+const inTurn = createQueue();
+
+/** A phone with a wrong clock and a lossy link, which can die between any two steps. */
+export async function addUnreliablePhone(person: Person, model: Model, random: Faker) {
+  const device = await addDevice(person);
+  const phone = {
+    person,
+    sync: null as Sync,
+    died: null as Promise<void>,
+    lossRate: 0.08,
+    stepsToLive: Infinity,
+    restart,
+  };
+  let kill = () => undefined;
+
+  async function restart(connected = true) {
+    kill();
+    let alive = true;
+    phone.stepsToLive = Infinity;
+    phone.died = new Promise((resolve) => {
+      kill = () => {
+        alive = false;
+        void phone.sync.close();
+        resolve();
+      };
+    });
+
+    /** A dead app takes no further step. */
+    async function step() {
+      if (alive && --phone.stepsToLive <= 0) kill();
+      if (!alive) await never();
+    }
+    const lose = () => {
+      if (random.datatype.boolean(phone.lossRate)) throw new Refusal('offline');
+    };
+
+    const storage: KeyValueStorage = {
+      ...device.storage,
+      async setMany(pairs) {
+        for (const pair of pairs) await step().then(() => device.storage.setMany([pair]));
+      },
+      async removeMany(keys) {
+        for (const key of keys) await step().then(() => device.storage.removeMany([key]));
+      },
+    };
+    const remote: Remote = {
+      ...device.remote,
+      async send(place, edits) {
+        await step().then(lose);
+        const stored = await inTurn(async () => {
+          const result = await device.remote.send(place, edits);
+          edits.forEach((edit) => model.deliver(edit));
+          return result;
+        });
+        await step().then(lose);
+        return stored;
+      },
+    };
+
+    const clockError = random.helpers.arrayElement(CLOCK_ERRORS);
+    phone.sync = await device.open({
+      storage,
+      remote,
+      connected,
+      now: () => Date.now() + clockError,
+    });
+  }
+
+  await restart();
+  return phone;
+}
