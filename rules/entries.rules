@@ -3,7 +3,7 @@ function isSoundEntry(d, ledgerCurrency) {
     && (d.amount < 0
       ? d.amountHome <= 0 && d.kind in ['expense', 'transfer']
       : d.amount > 0 && d.amountHome >= 0 && d.kind != 'expense')
-    && (d.currency != ledgerCurrency || d.amountHome == d.amount);
+    && (d.currency == ledgerCurrency ? d.amountHome == d.amount : d.rateSource != 'same');
 }
 
 function isFiledByDate(d) {

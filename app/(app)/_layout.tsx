@@ -10,7 +10,12 @@ export default function AppLayout() {
     <Gate admits="ready">
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="entry" options={{ animation: 'slide_from_bottom' }} />
+        {['entry', 'scan', 'upgrade'].map((name) => (
+          <Stack.Screen key={name} name={name} options={{ animation: 'slide_from_bottom' }} />
+        ))}
+        {['add', 'undo'].map((name) => (
+          <Stack.Screen key={name} name={name} options={{ animation: 'none' }} />
+        ))}
       </Stack>
       <Upkeep />
     </Gate>

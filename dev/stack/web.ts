@@ -6,6 +6,7 @@ import sirv from 'sirv';
 import { HOST, urlOf } from '../ports';
 import { runToEnd, startServer } from './processes';
 import { inCache, ports, ROOT } from './settings';
+import { copySystemFonts } from './systemFonts';
 
 const DEV = path.join(ROOT, 'dev');
 export const WEB_EXPORT = inCache('web');
@@ -25,6 +26,7 @@ function copyVendorFiles() {
       path.join(DEV, 'public/vendor', path.basename(file)),
     );
   }
+  copySystemFonts(path.join(DEV, 'public/vendor'));
 }
 
 /** The app under Metro, reloading as files change. */

@@ -10,12 +10,14 @@ import { widgets } from './widgets';
 import { receiptReader } from './receiptReader';
 import { receiptPhotos } from './receiptPhotos';
 import { quickActions } from './quickActions';
+import { filePicker } from './filePicker';
 
 export const standIns: Services = {
   storage,
   connectivity,
   graphics,
   sharing,
+  filePicker,
   quickActions,
   receiptPhotos,
   receiptReader,

@@ -5,9 +5,9 @@ let lastUrl = '';
 /** Downloads the file. */
 export const sharing: Sharing = {
   async share({ name, type, content }) {
-    sharing.clear();
+    await sharing.clear();
     lastUrl = URL.createObjectURL(new Blob([content as BlobPart], { type }));
     Object.assign(document.createElement('a'), { href: lastUrl, download: name }).click();
   },
-  clear: () => URL.revokeObjectURL(lastUrl),
+  clear: async () => URL.revokeObjectURL(lastUrl),
 };

@@ -7,3 +7,5 @@ export const setUpAccountCall = defineCall(
   ledgerSetupSchema.extend({ displayName: nameSchema }),
   nothing,
 );
+
+export type AccountRefusal = never;

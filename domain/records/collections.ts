@@ -15,6 +15,8 @@ import { noticeCollections } from '../notices/collections';
 import { reactionCollections } from '../reactions/collections';
 import { recurringCollections } from '../recurring/collections';
 import { tripCollections } from '../trips/collections';
+import { vaultCollections } from '../vault/collections';
+import { importCollections } from '../imports/collections';
 
 /** Listing a collection here is all it takes to have it mirrored, queued and typed. */
 const COLLECTIONS = {
@@ -31,6 +33,8 @@ const COLLECTIONS = {
   ...reactionCollections,
   ...recurringCollections,
   ...tripCollections,
+  ...vaultCollections,
+  ...importCollections,
 };
 
 export type CollectionName = keyof typeof COLLECTIONS;

@@ -42,6 +42,15 @@ it('lets what the app does by itself give way to anything it has not seen', () =
   expect(judgeEdit(first, edit('rate', at('11:00'), { yields: true }))).toBe('apply');
 });
 
+it('lets a person’s earlier offline edit win over what the app did by itself', () => {
+  const adjusted = after(edit('rate', at('10:05'), { yields: true }), at('10:05'));
+  expect(judgeEdit(adjusted, edit('tablet', at('10:00')))).toBe('apply');
+
+  const occurrence = edit('posted', at('10:05'), { yields: true, baseVersion: null });
+  const posted = { ...applyEdit(undefined, occurrence, 'maya'), syncedAt: at('10:05') };
+  expect(judgeEdit(posted, edit('tablet', at('10:00'), { deleted: true }))).toBe('apply');
+});
+
 it('remembers every month a record was in, even in a tombstone', () => {
   const moved = after(edit('move', 1, { fields: { date: '2026-11-30' } }), 1);
   const tombstone = applyEdit(moved, edit('delete', 2, { fields: {}, deleted: true }), 'maya');

@@ -44,7 +44,8 @@ export const envelopeAfter = (
   revision: (stored?.revision ?? 0) + 1,
   editIds: [...(stored?.editIds ?? []), edit.id].slice(-REMEMBERED_EDITS),
   createdAt: stored?.createdAt ?? edit.editedAt,
-  editedAt: edit.editedAt,
+  // What the app does by itself must not outrank an earlier edit that a person made offline.
+  editedAt: edit.yields ? (stored?.editedAt ?? 0) : edit.editedAt,
   deletedAt: edit.deleted ? edit.editedAt : null,
   months: monthsAfter(stored, edit),
   syncedAt: 0,

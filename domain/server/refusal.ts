@@ -5,6 +5,8 @@ import type { SignInRefusal } from '../signIn/calls';
 import type { LedgerRefusal } from '../ledger/calls';
 import type { GoalRefusal } from '../goals/calls';
 import type { TripRefusal } from '../trips/calls';
+import type { ImportRefusal } from '../imports/calls';
+import type { AccountRefusal } from '../account/calls';
 
 export type CommonRefusal =
   'offline' | 'signedOut' | 'invalid' | 'notAllowed' | 'notFound' | 'storageFull' | 'unexpected';
@@ -17,6 +19,8 @@ export type RefusalReason =
   | LedgerRefusal
   | GoalRefusal
   | TripRefusal
+  | ImportRefusal
+  | AccountRefusal
   | SignInRefusal;
 
 /** A "no" that the app can explain. The catalogue has a sentence for each reason. */

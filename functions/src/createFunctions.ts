@@ -15,6 +15,7 @@ import { tripFunctions } from './trips';
 import { plusFunctions } from './plus';
 import type { PushSender } from './notices/push';
 import type { Stores } from './plus/stores';
+import { importFunctions } from './imports';
 
 /** Everything that the functions reach outside Firebase. */
 export interface ServerServices extends Clock {
@@ -29,6 +30,7 @@ export const createFunctions = (services: ServerServices) => ({
   ...accountFunctions(services),
   ...inviteFunctions(services),
   ...householdFunctions(services),
+  ...importFunctions(services),
   ...plusFunctions(services),
   ...tripFunctions(services),
   ...fxFunctions(services),

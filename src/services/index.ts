@@ -9,6 +9,7 @@ import type { Widgets } from './widgets';
 import type { ReceiptReader } from './receiptReader';
 import type { ReceiptPhotos } from './receiptPhotos';
 import type { QuickActions } from './quickActions';
+import type { FilePicker } from './filePicker';
 
 /** Everything that the app needs from the device. An entry point hands them in. */
 export interface Services {
@@ -16,6 +17,7 @@ export interface Services {
   connectivity: Connectivity;
   graphics: Graphics;
   sharing: Sharing;
+  filePicker: FilePicker;
   quickActions: QuickActions;
   receiptPhotos: ReceiptPhotos;
   receiptReader: ReceiptReader;

@@ -8,5 +8,5 @@ export interface Sharing {
   /** Opens the system's share sheet. */
   share(file: SharedFile): Promise<void>;
   /** Removes the copy that sharing left on the device. */
-  clear(): void;
+  clear(): Promise<void>;
 }

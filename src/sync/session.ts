@@ -29,10 +29,8 @@ const lastAccountSchema = z
   .catch(null);
 
 /** Opens and closes an account's sync as people sign in and out. */
-export function startSession(
-  backend: Backend,
-  { storage, connectivity }: Pick<Services, 'storage' | 'connectivity'>,
-) {
+export function startSession(backend: Backend, services: Services) {
+  const { storage, connectivity, widgets, notifications, sharing, receiptPhotos } = services;
   const store = createStore<SessionState>(() => ({
     starting: true,
     signedIn: null,
@@ -64,6 +62,7 @@ export function startSession(
     const { signedIn } = store.getState();
     store.setState({ starting: false, signedIn: null, lapsed });
     await signedIn?.sync.close();
+    await Promise.allSettled([widgets.clear(), notifications.clearAll(), sharing.clear()]);
   }
 
   async function follow(account: Account | null) {
@@ -97,7 +96,7 @@ export function startSession(
         await close(null);
         await backend.auth.signOut();
         if (userId) await forgetAccount(storage, userId);
-        await device.remove([LAST_ACCOUNT]);
+        await Promise.all([device.remove([LAST_ACCOUNT]), receiptPhotos.clear()]);
       }),
   };
 }

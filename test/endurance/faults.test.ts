@@ -14,6 +14,7 @@ import { saving } from '@/src/sync/changes';
 import { startSession } from '@/src/sync/session';
 import { MemoryStorage } from '../fakes/storage';
 import { addDevice, afterTest, connectPhone, eventually } from './device';
+import { fakeServices } from '../fakes/services';
 
 const log = (sync, person, payee: string) =>
   sync.commit(
@@ -128,10 +129,7 @@ describe('accounts', () => {
       new MemoryStorage(),
     ];
     await addEntries(maya, maya.personal, [{ cost: '1', payee: 'Mirrored' }]);
-    const session = startSession(createBackend(firebase), {
-      storage,
-      connectivity: { watch: () => () => undefined },
-    });
+    const session = startSession(createBackend(firebase), fakeServices({ storage }));
     afterTest(session.signOut);
 
     async function become(person) {

@@ -36,6 +36,7 @@ checkAccess(
 it.each([
   ['an expense that adds money', { amount: 1250, amountHome: 1250 }],
   ['income that takes money', { kind: 'income', amount: -1250, amountHome: -1250 }],
+  ['a foreign amount that was never converted', { currency: 'JPY' }],
   ['no amount', { amount: 0, amountHome: 0 }],
   ['a converted amount that differs in the ledger’s own currency', { amountHome: -9999 }],
   ['another ledger’s category', { categoryId: 'studio_other' }],
@@ -56,6 +57,7 @@ it('takes the fullest entry that the form allows, and an edit of it', async () =
     note: '寿'.repeat(MAX_NOTE_LENGTH - 2) + '🍣',
     currency: 'JPY',
     rateDate: '2027-01-30',
+    rateSource: 'table',
     recurringId: 'rent',
     receiptPath: 'photo.jpg',
     split: { mode: 'exact', shareA: 1250 },

@@ -27,6 +27,8 @@ export interface Writes {
 export interface Authorship {
   ownerId: string;
   now: number;
+  /** Nobody asked for this write, so it never outranks an edit waiting on an offline phone. */
+  yields?: boolean;
 }
 
 export const transact = <Result>(work: (transaction: Transaction) => Promise<Result>) =>
@@ -79,7 +81,7 @@ class Records<Name extends CollectionName> {
 
   private next(stored: Envelope | undefined, recordId: string, fields: object, by: Authorship) {
     const edit = { ...this.place, id: randomUUID(), recordId, fields, editedAt: by.now };
-    const certain = { deleted: false, baseVersion: null, yields: false };
+    const certain = { deleted: false, baseVersion: null, yields: by.yields ?? false };
     return applyEdit(stored, { ...edit, ...certain }, by.ownerId) as RecordOf<Name>;
   }
 }

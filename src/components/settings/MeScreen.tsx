@@ -14,6 +14,8 @@ import {
   VStack,
 } from '../common';
 import { SignOutRow } from './SignOutRow';
+import { IncomeRow } from '../household/IncomeRow';
+import { PlusRows } from '../plus/PlusRows';
 
 export function MeScreen() {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings' });
@@ -29,6 +31,7 @@ export function MeScreen() {
           {email}
         </Text>
       </VStack>
+      <PlusRows />
       <Section title={t('account')}>
         <ListCard inset={TILE_INSET}>
           <Row
@@ -36,6 +39,7 @@ export function MeScreen() {
             leading={<IconTile icon="cash" hue="green" />}
             value={homeCurrency}
           />
+          <IncomeRow />
           <SignOutRow />
         </ListCard>
       </Section>

@@ -29,18 +29,34 @@ import { templates } from './templates';
 import { together } from './together';
 import { trips, tripRefusals } from './trips';
 import { widgets } from './widgets';
+import { account, accountRefusals } from './account';
+import { imports, importRefusals } from './imports';
+import { insights } from './insights';
+import { legal } from './legal';
+import { lock } from './lock';
+import { review } from './review';
+import { vault } from './vault';
 
 const refusals: Record<RefusalReason, string> = {
   ...commonRefusals,
   ...householdRefusals,
   ...plusRefusals,
   ...signInRefusals,
+  ...importRefusals,
+  ...accountRefusals,
   ...tripRefusals,
   ...ledgerRefusals,
   ...goalRefusals,
 };
 
 export const en = {
+  vault,
+  review,
+  lock,
+  legal,
+  insights,
+  imports,
+  account,
   plus,
   widgets,
   trips,

@@ -35,5 +35,4 @@ export const ledger = {
   paid: { you: 'You paid', partner: '{{name}} paid', joint: 'Paid jointly' },
   received: { you: 'You received', partner: '{{name}} received', joint: 'Received jointly' },
   deleted: 'Entry deleted',
-  authorOnly: '{{name}} added this, so only they can change it.',
 } as const;

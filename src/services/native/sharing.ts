@@ -13,7 +13,7 @@ const folder = () => new Directory(Paths.cache, 'shared');
 export const sharing: Sharing = {
   // On Android the other app reads the file after this resolves, so it stays until the next share.
   async share({ name, type, content }) {
-    sharing.clear();
+    await sharing.clear();
     folder().create();
     const file = new File(folder(), name.replace(/[\\/:*?"<>|#%\s]+/g, '-'));
     file.create();
@@ -21,7 +21,7 @@ export const sharing: Sharing = {
     await shareAsync(file.uri, { mimeType: type, UTI: APPLE_TYPES[type] });
   },
 
-  clear() {
+  async clear() {
     if (folder().exists) folder().delete();
   },
 };

@@ -1,0 +1,3 @@
+import type { Collections } from '../records/collection';
+
+export const vaultCollections = {} satisfies Collections;

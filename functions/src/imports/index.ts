@@ -1,0 +1,3 @@
+import type { Clock } from '../platform/clock';
+
+export const importFunctions = (_services: Clock) => ({});

@@ -1,0 +1,44 @@
+import type { Services } from '@/src/services';
+import { MemoryStorage } from './storage';
+
+const resolving = (value?: unknown) => jest.fn().mockResolvedValue(value);
+const silent = () => jest.fn(() => () => undefined);
+
+/** A device on which nothing happens by itself, and every call is recorded. */
+export const fakeServices = (overrides: Partial<Services> = {}): Services => ({
+  storage: new MemoryStorage(),
+  connectivity: { watch: silent() },
+  graphics: { load: () => new Promise(() => undefined), fallbackFonts: resolving([]) },
+  sharing: { share: resolving(), clear: resolving() },
+  notifications: {
+    isAllowed: resolving(true),
+    requestPermission: resolving(true),
+    openSettings: resolving(),
+    show: resolving(true),
+    schedule: resolving(),
+    scheduledIds: resolving([]),
+    cancel: resolving(),
+    clearAll: resolving(),
+    onOpen: silent(),
+  },
+  push: { register: resolving(true), onReceive: silent() },
+  billing: {
+    store: 'apple',
+    plans: resolving([]),
+    purchase: resolving('cancelled'),
+    entitlement: resolving([]),
+    restore: resolving([]),
+    watch: silent(),
+    manage: resolving(),
+  },
+  widgets: { show: resolving(), clear: resolving() },
+  receiptReader: { read: resolving([]) },
+  receiptPhotos: {
+    keep: resolving(),
+    uriOf: resolving(null),
+    remove: resolving(),
+    clear: resolving(),
+  },
+  quickActions: { offer: resolving(), onChosen: silent() },
+  ...overrides,
+});
