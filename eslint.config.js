@@ -50,6 +50,11 @@ const MISSING_FROM_HERMES = [
   })),
 ].map((missing) => ({ ...missing, message: 'Hermes does not have it.' }));
 
+const MISCOMPILED = {
+  selector: 'ObjectPattern:has(> RestElement) > Property[computed=true]',
+  message: 'The production build drops a computed key that stands beside a rest element.',
+};
+
 module.exports = defineConfig([
   globalIgnores([
     '.cache',
@@ -96,6 +101,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-syntax': [
         'error',
+        MISCOMPILED,
         {
           selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
           message: 'Colours come from the tokens in src/constants.',
@@ -114,6 +120,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-syntax': [
         'error',
+        MISCOMPILED,
         {
           selector:
             'NewExpression[callee.name="Date"][arguments.length=0], MemberExpression[object.name="Date"][property.name="now"]',

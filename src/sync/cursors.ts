@@ -31,8 +31,10 @@ export class Cursors {
   }
 
   set(place: Place, cursor: Cursor | undefined) {
-    const { [placeKey(place)]: _replaced, ...others } = this.byPlace;
-    this.byPlace = cursor ? { ...others, [placeKey(place)]: cursor } : others;
+    const next = { ...this.byPlace };
+    if (cursor) next[placeKey(place)] = cursor;
+    else delete next[placeKey(place)];
+    this.byPlace = next;
   }
 
   places(): Place[] {
