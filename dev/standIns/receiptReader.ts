@@ -11,6 +11,8 @@ export const receiptReader: ReceiptReader = {
       cacheMethod: 'none',
     });
     try {
+      // Told no resolution, it reports its guess as an error.
+      await worker.setParameters({ user_defined_dpi: '300' });
       const { data } = await worker.recognize(photoUri, { rotateAuto: true }, { blocks: true });
       return (data.blocks ?? [])
         .flatMap(({ paragraphs }) => paragraphs.flatMap(({ lines }) => lines))

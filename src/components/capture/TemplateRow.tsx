@@ -47,7 +47,7 @@ function templateOf({ draft, money, couple }: EntryForm): TemplateFields {
     kind,
     categoryId,
     payee,
-    paidBy,
+    paidBy: paidBy === couple?.me.seat ? null : paidBy,
     split: split?.mode === usual?.mode && split?.shareA === usual?.shareA ? null : split,
     label: cutTo(MAX_NAME_LENGTH, payee),
     amount: Math.abs(money.amount) || null,

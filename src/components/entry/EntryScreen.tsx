@@ -22,7 +22,7 @@ import { EntryAmount } from './EntryAmount';
 import { EntryCategory } from './EntryCategory';
 import { EntryDetails } from './EntryDetails';
 import { EntryOrigin } from './EntryOrigin';
-import { Keypad } from './Keypad';
+import { Keypad, useSnugGap } from './Keypad';
 
 interface EntryScreenProps {
   /** Opens with the camera in front. */
@@ -34,6 +34,7 @@ function EntryEditor({ source, scanFirst = false }: EntryScreenProps & { source:
   const form = useEntryForm(source);
   const { draft, currency } = form;
   const [scanning, setScanning] = useState(scanFirst);
+  const gap = useSnugGap();
   const typingText = useKeyboardState(({ isVisible }) => isVisible);
   // A toast from the screen before would cover the keys.
   useEffect(() => feedback.dismiss(), []);
@@ -69,7 +70,7 @@ function EntryEditor({ source, scanFirst = false }: EntryScreenProps & { source:
         </>
       }
     >
-      <VStack gap={4}>
+      <VStack gap={gap}>
         <EntryOrigin form={form} problem={source.problem} />
         <EntryAmount form={form} />
         <EntryCategory form={form} />

@@ -11,6 +11,9 @@ import { HStack, Icon, Text, Touchable, VStack } from '../common';
 
 const SHORT_SCREEN = 800;
 
+/** The keypad leaves little room on a short screen, so everything there sits closer. */
+export const useSnugGap = () => (useWindowDimensions().height < SHORT_SCREEN ? 4 : 8);
+
 interface KeypadProps {
   text: string;
   currency: string;
@@ -20,7 +23,7 @@ interface KeypadProps {
 export function Keypad({ text, currency, onChange }: KeypadProps) {
   const { t } = useTranslation();
   const [styles, { decimalMark }] = [useStyles(), useFormat()];
-  const gap = useWindowDimensions().height < SHORT_SCREEN ? 4 : 8;
+  const gap = useSnugGap();
   const labels: Record<string, string> = {
     '.': t('entry.decimalMark'),
     back: t('entry.backspace'),

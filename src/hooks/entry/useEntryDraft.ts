@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useWatch, type PathValue } from 'react-hook-form';
+import { shallow } from 'zustand/shallow';
 import { otherCategoryId } from '@/domain/ledger/category';
 import type { EntryFields, EntryKind } from '@/domain/ledger/entry';
 import { entryFormSchema, type EntryDraft, type Prefill } from '@/domain/ledger/entryDraft';
 import type { Ledger } from '@/domain/ledger/ledger';
+import { convert } from '@/domain/values/conversion';
 import { fitToCurrency } from '@/domain/values/keypad';
 import { toTypedAmount } from '@/domain/values/typedAmount';
 import { useSchemaForm } from '../common/useSchemaForm';
@@ -23,6 +25,13 @@ const keptIn = ({ id }: Ledger, entry: EntryFields | undefined) =>
     paidBy: entry.paidBy,
     split: entry.split,
   };
+
+const isSame = (a: EntryDraft, b: EntryDraft) =>
+  shallow({ ...a, ...a.split, split: null }, { ...b, ...b.split, split: null });
+
+/** An exact share is counted in minor units, which differ from one currency to the next. */
+const sharedIn = ({ split }: EntryDraft, from: string, to: string) =>
+  split?.mode === 'exact' && { split: { ...split, shareA: convert(split.shareA, from, to, '1') } };
 
 /** What the entry form holds, and every way to change it. */
 export function useEntryDraft(source: EntrySource) {
@@ -77,8 +86,8 @@ export function useEntryDraft(source: EntrySource) {
     couple: ledger.kind === 'household' ? drafting.couple : null,
     errors: form.formState.errors,
     changed: form.formState.isDirty || chosenCurrency !== start.currency,
-    /** Nothing has been entered that a template would not replace. */
-    blank: !draft.amount && !draft.payee && !draft.note && draft.date === initial.date,
+    /** Nothing but the ledger has been chosen. */
+    blank: currency === ledger.currency && isSame(draft, drafting.newDraft(ledger, {})),
     corrected: filing === 'corrected' && draft.payee.trim() !== '',
     followsRules: (drafting.byRule(draft) ?? other) === draft.categoryId,
     handleSubmit: form.handleSubmit,
@@ -92,7 +101,7 @@ export function useEntryDraft(source: EntrySource) {
         : refiled(values.kind ?? draft.kind, values.payee);
       if (given) setCurrency(given);
       if (chosen) setFiling('chosen');
-      change({ ...values, amount, ...category });
+      change({ ...(given && sharedIn(draft, currency, given)), ...values, amount, ...category });
     },
 
     chooseCategory(categoryId: string) {

@@ -87,12 +87,17 @@ export function useEntryForm(source: EntrySource) {
       editing.fill(prefill);
     },
 
-    /** Logs a whole template at once, unless that would lose something already entered. */
+    /** Logs a whole template at once. Once something is entered, it only fills in the rest. */
     applyTemplate: (template: Template) =>
       save.run(async () => {
         const prefill = prefillOfTemplate(template);
         if (blank && !photo.changed && (await quick.log(ledger, prefill))) return true;
-        editing.fill(draft.amount ? { ...prefill, amount: draft.amount, currency } : prefill);
+        editing.fill({
+          ...prefill,
+          ...(!!draft.amount && { amount: draft.amount }),
+          ...(conversion.foreign && (!!draft.amount || !prefill.amount) && { currency }),
+          ...(draft.kind === 'refund' && prefill.kind === 'expense' && { kind: draft.kind }),
+        });
         return false;
       }),
 

@@ -46,7 +46,7 @@ test('the link that the Shortcuts screen gives works offline, each time it is op
   openPhone,
 }) => {
   const { maya, household } = await addCouple();
-  const phone = await openPhone(maya, { permissions: ['clipboard-read', 'clipboard-write'] });
+  const phone = await openPhone(maya, { permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'] });
   await phone.page.goto('/shortcuts');
   await phone.chooseLedger('Household');
   await phone.field('Amount').fill('7,35');

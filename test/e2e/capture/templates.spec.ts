@@ -18,7 +18,13 @@ test('a template is saved from an entry, logs in two taps, and can be changed', 
   await phone.tap('Undo');
   await expect(phone.entry('Metro top-up')).toHaveCount(1);
 
-  await phone.draftEntry({ amount: '30' });
+  await phone.draftEntry({ amount: '', kind: 'Refund' });
+  await phone.tap('Template: Metro $24');
+  await expect(phone.testId('typed-amount')).toHaveText('$24.00');
+  await expect(phone.button('Save refund')).toBeVisible();
+  await phone.clearAmount();
+  await phone.typeAmount('30');
+  await phone.field('Payee').fill('');
   await phone.tap('Template: Metro $24');
   await expect(phone.field('Payee')).toHaveValue('Metro top-up');
   await expect(phone.testId('typed-amount')).toHaveText('$30');
