@@ -1,4 +1,4 @@
-import { clear, createStore, del, get, set } from 'idb-keyval';
+import { clear, createStore, del, get, keys, set } from 'idb-keyval';
 import type { ReceiptPhotos } from '@/src/services/receiptPhotos';
 
 const store = createStore('twopurse-receipts', 'photos');
@@ -9,6 +9,7 @@ export const receiptPhotos: ReceiptPhotos = {
     const photo = await get<Blob>(name, store);
     return photo ? URL.createObjectURL(photo) : null;
   },
+  names: () => keys<string>(store),
   remove: (name) => del(name, store),
   clear: () => clear(store),
 };

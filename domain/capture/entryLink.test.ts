@@ -11,7 +11,12 @@ const ledgers = [
   ledger('s3', 'sub', 'twin'),
 ];
 const read = (query, fallback = ledgers[0]) =>
-  readEntryLink(toEntryLink(Object.fromEntries(new URLSearchParams(query))), ledgers, fallback, '.');
+  readEntryLink(
+    toEntryLink(Object.fromEntries(new URLSearchParams(query))),
+    ledgers,
+    fallback,
+    '.',
+  );
 
 it('reads an expense of 6.00 to "100% Juice"', () => {
   expect(read('amount=6&payee=100%25%20Juice&ledger=')).toEqual({

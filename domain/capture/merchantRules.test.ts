@@ -60,7 +60,10 @@ it('gives a refund its payee’s category, but not a driver’s pay', () => {
 it('places new rules so that none hides another, in whatever order they are made', () => {
   fc.assert(
     fc.property(fc.uniqueArray(fc.stringMatching(/^[ab]{1,4}$/)), (texts) => {
-      const list = texts.reduce((all, text) => written(all, savingRule(all, rule(text, 'fun'))), []);
+      const list = texts.reduce(
+        (all, text) => written(all, savingRule(all, rule(text, 'fun'))),
+        [],
+      );
       expect(texts.map((text) => firstMatch(list, text).match)).toEqual(texts);
     }),
   );

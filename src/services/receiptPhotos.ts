@@ -3,6 +3,7 @@ export interface ReceiptPhotos {
   keep(name: string, temporaryUri: string): Promise<void>;
   /** Null when the photo is not on this device. */
   uriOf(name: string): Promise<string | null>;
+  names(): Promise<string[]>;
   remove(name: string): Promise<void>;
   /** Removes every photo, kept or not. */
   clear(): Promise<void>;

@@ -58,7 +58,9 @@ it.each([
   ['800x6000', '800x6000.jpeg'],
 ])('reads a photo of %s as %s, with $ as the ledger’s dollar', async (uri, photoUri) => {
   const prefill = { amount: '23.40', currency: 'CAD', payee: 'Corner Market', date: '2027-03-18' };
-  expect(await open(RECEIPT, 'CAD').scansAfter(photographing(uri))).toEqual([{ photoUri, prefill }]);
+  expect(await open(RECEIPT, 'CAD').scansAfter(photographing(uri))).toEqual([
+    { photoUri, prefill },
+  ]);
 });
 
 it.each([

@@ -22,6 +22,11 @@ jest.mock('expo-file-system', () => {
       }
       target.create();
     }
+    list() {
+      if (!this.exists) throw new Error('No such folder');
+      const inside = [...mockDisk].filter((uri) => uri.startsWith(`${this.uri}/`));
+      return inside.map((uri) => ({ name: uri.split('/').at(-1) }));
+    }
     delete() {
       if (!this.exists) throw new Error('No such file');
       for (const uri of mockDisk) if (uri.startsWith(this.uri)) mockDisk.delete(uri);
@@ -41,6 +46,7 @@ it('keeps a photo, again when a save is retried, and removes it', async () => {
   await receiptPhotos.keep('one', TAKEN);
   await receiptPhotos.keep('one', TAKEN);
   expect(await receiptPhotos.uriOf('one')).toBe('documents/receipts/one.jpg');
+  expect(await receiptPhotos.names()).toEqual(['one']);
 
   await receiptPhotos.remove('one');
   await receiptPhotos.remove('one');
@@ -55,5 +61,6 @@ it('stays in its folder whatever the name', async () => {
 it('clears the temporary copies too, and nothing else', async () => {
   await receiptPhotos.keep('one', TAKEN);
   await receiptPhotos.clear();
+  expect(await receiptPhotos.names()).toEqual([]);
   expect([...mockDisk]).toEqual(['documents/other.jpg']);
 });

@@ -25,6 +25,9 @@ export const receiptPhotos: ReceiptPhotos = {
     return file.exists ? file.uri : null;
   },
 
+  names: async () =>
+    (folder().exists ? folder().list() : []).map(({ name }) => name.replace(/\.jpg$/, '')),
+
   remove: async (name) => discard(fileNamed(name)),
 
   async clear() {

@@ -29,6 +29,14 @@ test('a link waits for sign-in, logs its entry once, and can be undone from its 
   await expect(phone.text('Entry removed')).toBeVisible();
   await expect.poll(() => entriesIn(maya)).toEqual([]);
 
+  // A link that reaches the running app leaves a half-typed entry as it was.
+  await phone.draftEntry({ amount: '41' });
+  await tapNotification(phone, '/add?amount=2&payee=Bus');
+  await expect(phone.testId('toast')).toContainText('Logged $2.00 · Bus');
+  await phone.tap('Undo');
+  await expect(phone.testId('typed-amount')).toHaveText('$41');
+  await phone.untilAllSent();
+
   await phone.page.goto('/add?amount=six&payee=Tea');
   await expect(phone.text(/the link’s amount, “six”, can’t be used/)).toBeVisible();
   await expect(phone.field('Payee')).toHaveValue('Tea');
@@ -46,7 +54,9 @@ test('the link that the Shortcuts screen gives works offline, each time it is op
   openPhone,
 }) => {
   const { maya, household } = await addCouple();
-  const phone = await openPhone(maya, { permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'] });
+  const phone = await openPhone(maya, {
+    permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
+  });
   await phone.page.goto('/shortcuts');
   await phone.chooseLedger('Household');
   await phone.field('Amount').fill('7,35');

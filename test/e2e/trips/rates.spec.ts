@@ -23,7 +23,10 @@ test('offline, an entry takes the last cached rate, is pending, and is recompute
   await publishRates(yesterday, { CHF: '1.10' });
   await publishRates(today, { CHF: '1.20' });
   const maya = await addPerson('Maya');
-  const phone = await openPhone(maya, { clock: `${yesterday}T12:00`, permissions: ['local-network-access'] });
+  const phone = await openPhone(maya, {
+    clock: `${yesterday}T12:00`,
+    permissions: ['local-network-access'],
+  });
 
   await draftIn(phone, 'CHF', '100', 'Hotel');
   await expect(phone.testId('conversion')).toContainText('$110.00');
