@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { GUTTER } from '@/src/constants/theme';
 import { useNotices } from '@/src/hooks/notices/useNotices';
 import { useNotificationPermission } from '@/src/hooks/notices/useNotificationPermission';
@@ -44,7 +43,7 @@ export function NoticesScreen() {
           />
         </View>
       )}
-      <FlashList
+      <FlatList
         data={notices}
         keyExtractor={({ notice }) => notice.id}
         renderItem={({ item, index }) => (
@@ -52,7 +51,6 @@ export function NoticesScreen() {
             <NoticeRow {...item} unread={item.notice.createdAt > readBefore} />
           </CardSlice>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={NoNotices}
         contentContainerStyle={styles.padded}
       />
