@@ -7,6 +7,7 @@ import { connectToEmulators, signInAs } from './emulated';
 import { onPanelMessage } from './panel/bridge';
 import { portsAroundApp } from './ports';
 import { standIns } from './standIns';
+import { router } from 'expo-router';
 
 const firebase = connectToEmulators(
   portsAroundApp(Number(location.port)),
@@ -16,3 +17,4 @@ const firebase = connectToEmulators(
 start({ backend: createBackend(firebase), services: standIns });
 
 onPanelMessage('signInAs', (userId: string) => void signInAs(firebase, userId));
+onPanelMessage('open', (link: string) => router.navigate(link));

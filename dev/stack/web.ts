@@ -50,6 +50,16 @@ export async function exportWeb() {
 }
 
 export async function serveWebExport() {
-  const serveFile = sirv(WEB_EXPORT, { dev: true, etag: true, single: true, dotfiles: true });
+  const serveFile = sirv(WEB_EXPORT, {
+    dev: true,
+    etag: true,
+    single: true,
+    dotfiles: true,
+    // A page may measure its own memory only when it is isolated.
+    setHeaders: (response) =>
+      response
+        .setHeader('Cross-Origin-Opener-Policy', 'same-origin')
+        .setHeader('Cross-Origin-Embedder-Policy', 'credentialless'),
+  });
   await once(createServer(serveFile).listen(ports.app, HOST), 'listening');
 }

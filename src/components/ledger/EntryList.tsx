@@ -41,7 +41,7 @@ const DayHeading = memo(function DayHeading({
 }) {
   const [dayName, format] = [useDayName(), useFormat()];
   return (
-    <HStack style={styles.day}>
+    <HStack testID="day-heading" style={styles.day}>
       <Text role="heading" aria-level={2} variant="secondary" weight="semibold" grow>
         {dayName(day, 'weekday')}
       </Text>
