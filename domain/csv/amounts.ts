@@ -19,6 +19,7 @@ export interface AmountColumn {
   /** One for each row of the sheet. */
   amounts: (Money | SkipReason)[];
   mark: DecimalMark;
+  markMatters: boolean;
   /** Whether the file says which way money went by more than a bare minus. */
   signsStated: boolean;
   questions: (Question | undefined)[];
@@ -122,10 +123,11 @@ export function readAmounts(
   return {
     amounts: sheet.rows.map(moneyOf),
     mark,
+    markMatters: guess.matters,
     signsStated: directed || columns.some(({ stated }) => stated),
     questions: [
       choices.decimalMark ? undefined : guess.question,
-      fee.sure || choices.roles ? undefined : { code: 'fee', column: feeName },
+      fee.sure ? undefined : { code: 'fee', column: feeName },
     ],
   };
 }

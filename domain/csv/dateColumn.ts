@@ -1,10 +1,9 @@
-import { dateOrderOf, type DateOrder } from '../reading/dates';
+import { DATE_ORDERS, dateOrderOf, type DateOrder } from '../reading/dates';
 import { localeParts } from '../reading/locale';
 import { daysBetween, type Day } from '../values/day';
 import { readDateCell, type DateReadings } from './dateCell';
 import type { Question } from './problems';
 
-const ORDERS: readonly DateOrder[] = ['dmy', 'mdy', 'ymd'];
 const DOTTED = /^\d\d?\. ?\d\d?\./;
 /** A reading is suspect when another packs the same dates into this much less time. */
 const TIGHTER = 8;
@@ -48,18 +47,19 @@ function looksLikelier(dates: readonly WrittenDate[], rival: DateOrder, order: D
 }
 
 function guessOrder(dates: readonly WrittenDate[], { locale, hint, rewritten }: DateClues) {
-  const counts = ORDERS.map((order) => dates.filter((date) => date[order]).length);
-  const fitting = ORDERS.filter((_, index) => counts[index] === Math.max(...counts));
+  const counts = DATE_ORDERS.map((order) => dates.filter((date) => date[order]).length);
+  const fitting = DATE_ORDERS.filter((_, index) => counts[index] === Math.max(...counts));
   const local = dateOrderOf(locale);
   const dotted = dates.some(({ text }) => DOTTED.test(text));
   const ofFile = dotted ? 'dmy' : hint;
   const preferred = local === 'ymd' ? [local, ofFile] : [ofFile, local];
-  const order = [...preferred, ...ORDERS].find((each) => each && fitting.includes(each)) ?? local;
+  const order =
+    [...preferred, ...DATE_ORDERS].find((each) => each && fitting.includes(each)) ?? local;
 
   // Nobody puts the month first between dots. Canadians write either order.
   const localeDecides = order === local && !rewritten && localeParts(locale).region !== 'CA';
   const settled = localeDecides || (dotted && order === 'dmy');
-  const rival = ORDERS.find((other) => {
+  const rival = DATE_ORDERS.find((other) => {
     if (other === order || (dotted && other === 'mdy')) return false;
     if (!fitting.includes(other)) {
       return other !== 'ymd' && dates.some((date) => date[other] && !date[order]);

@@ -14,17 +14,17 @@ export function guessDecimalMark(
   numbers: readonly NumberCell[],
   currencyOf: (number: NumberCell) => string,
   locale: string,
-): { mark: DecimalMark; question?: Question } {
+): { mark: DecimalMark; matters: boolean; question?: Question } {
   const points = numbers.filter(({ mark }) => mark === '.').length;
   const commas = numbers.filter(({ mark }) => mark === ',').length;
   const byColumn = points === commas ? markOfLocale(locale) : points > commas ? '.' : ',';
   const open = numbers.find(({ mark, digits }) => !mark && /[.,]/.test(digits));
-  if (!open) return { mark: byColumn };
+  if (!open) return { mark: byColumn, matters: false };
 
   const isDecimal = decimalsOf(currencyOf(open)) >= 3;
   const byCurrency = open.digits.includes('.') === isDecimal ? '.' : ',';
   const mark = points + commas > 0 ? byColumn : byCurrency;
-  if (mark === byColumn && (points === 0 || commas === 0)) return { mark };
+  if (mark === byColumn && (points === 0 || commas === 0)) return { mark, matters: true };
   const reading = decimalOf({ ...open, sign: 0 }, mark);
-  return { mark, question: { code: 'decimalMark', value: open.digits, reading } };
+  return { mark, matters: true, question: { code: 'decimalMark', value: open.digits, reading } };
 }

@@ -122,7 +122,7 @@ export function interpret(table: Table, destination: Destination, choices: Choic
     roles: sheet.roles,
     flipSigns,
     dateOrder: dates.order,
-    decimalMark: money.mark,
+    decimalMark: money.markMatters ? money.mark : null,
     people: seating?.people ?? [],
     me: seating?.me ?? null,
   };

@@ -2,7 +2,7 @@ import type { SettlementFields } from '../household/balance';
 import type { Seat } from '../household/split';
 import type { EntryFields } from '../ledger/entry';
 import type { DateOrder } from '../reading/dates';
-import type { Day } from '../values/day';
+import type { Day, DayRange } from '../values/day';
 import { groupBy } from '../values/lists';
 import { sumOf, type Amount } from '../values/money';
 import type { DecimalMark } from '../values/typedAmount';
@@ -62,7 +62,8 @@ export interface Preview {
   flipSigns: boolean;
   /** Null when the dates can be read only one way. */
   dateOrder: DateOrder | null;
-  decimalMark: DecimalMark;
+  /** Null when the numbers can. */
+  decimalMark: DecimalMark | null;
   /** The one or two people that the file names, when it goes into the household. */
   people: string[];
   me: string | null;
@@ -83,3 +84,10 @@ export const totalsByCurrency = (entries: readonly ImportedEntry[]): CurrencyTot
     moneyOut: sumOf(rows, ({ amount }) => Math.min(amount, 0)),
     moneyIn: sumOf(rows, ({ amount }) => Math.max(amount, 0)),
   }));
+
+/** From the earliest of some rows to the latest. */
+export function spanOf(rows: readonly { date: Day }[]): DayRange | null {
+  const days = [...new Set(rows.map(({ date }) => date))].sort();
+  const [first, last] = [days[0], days.at(-1)];
+  return first && last ? { first, last } : null;
+}

@@ -22,6 +22,7 @@ type CellProblem =
   | 'notCompleted'
   | 'kindUnfit'
   | 'rateUnreadable'
+  | 'rateMissing'
   | 'payerUnknown';
 
 /** A guess that the person should confirm. Making the choice that it asks about removes it. */

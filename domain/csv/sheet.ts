@@ -56,3 +56,10 @@ export const mostly = <T>(items: readonly T[], test: (item: T) => unknown): bool
 
 /** Some files put a dash where there is no amount. */
 export const isBlank = (cell: string): boolean => /^[$£€ ]*[-–—]*$/.test(cell);
+
+/** Gives a column a role, which any other column then loses, unless it is a note. */
+export const withRole = (roles: Roles, column: number, role: ColumnRole | null): Roles =>
+  roles.map((held, index) => {
+    if (index === column) return role;
+    return held === role && role !== 'note' ? null : held;
+  });

@@ -1,5 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import chardet from 'chardet';
+import { MAX_ROWS } from '../imports/record';
 import { namesDateAndAmount } from './columnNames';
 import { looksLikeDate } from './dateCell';
 import { looksLikeNumber } from './numberCell';
@@ -7,7 +8,6 @@ import type { Refusal } from './problems';
 import { looksLikeEntry, splitRecords, type Row } from './records';
 
 const MAX_MEGABYTES = 20;
-const MAX_ROWS = 50_000;
 const MAX_COLUMNS = 200;
 const MAX_TITLE_ROWS = 100;
 const MAX_RECORDS = MAX_TITLE_ROWS + MAX_ROWS;

@@ -2,7 +2,8 @@ import { isDay, type Day } from '../values/day';
 import { fold } from '../values/text';
 import { localeParts } from './locale';
 
-export type DateOrder = 'dmy' | 'mdy' | 'ymd';
+export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 // English, German, French, Spanish, Italian, Portuguese, Dutch, Nordic, Polish, Turkish and Malay.
 const MONTH_NAMES = [

@@ -24,6 +24,7 @@ export const csv = {
     notCompleted: 'It didn’t go through: its status is “{{value}}”.',
     kindUnfit: '“{{value}}” isn’t a kind of entry that fits its amount.',
     rateUnreadable: '“{{value}}” isn’t an exchange rate.',
+    rateMissing: 'There’s no exchange rate for {{value}} on this phone.',
     payerUnknown: '“{{value}}” is neither of you.',
     sharesUnreadable: 'Its shares don’t fit its amount.',
   },
@@ -32,7 +33,7 @@ export const csv = {
     signsAsWritten: 'Positive amounts are read as money in. Is that right, or are they purchases?',
     signsFlipped:
       'This looks like a card statement, so positive amounts are read as purchases. Is that right?',
-    fee: 'Was “{{column}}” charged on top of each amount? If it’s already included, leave that column out.',
+    fee: 'Was “{{column}}” charged on top of each amount, or is it already included?',
     dateOrder: 'Is {{value}} {{day}}, as read here, or {{otherDay}}?',
     decimalMark: '{{value}} is read as {{reading}}. Is that right?',
     whoAmI: 'Are you {{name}} in this file?',
