@@ -67,7 +67,7 @@ test('the link that the Shortcuts screen gives works offline, each time it is op
   await expect.poll(async () => String(await phone.storage())).toContain(`${household.id}_other`);
 
   await phone.goOffline();
-  for (const _ of ['first', 'second', 'undone']) {
+  for (let opened = 0; opened < 3; opened++) {
     await phone.page.goto(link);
     await expect(phone.testId('toast')).toContainText('Logged $7.35 · M&S + 50%25');
   }
