@@ -18,7 +18,7 @@ test('a guest claims their place by code, shares costs unevenly, pays up and lea
   await bens.tap('Join by code');
   await bens.field('Invite code').fill(await anas.testId('invite-code').textContent());
   await expect(bens.testId('own-balance')).toContainText('You owe $9.50');
-  await submit(anas, 'Close');
+  await expect(anas.testId('invite-code')).toBeHidden();
 
   await expense(bens, 'Taxi').click();
   await expect(bens.text('Ana recorded this, so only they can change it.')).toBeVisible();
@@ -43,8 +43,12 @@ test('a guest claims their place by code, shares costs unevenly, pays up and lea
   await expect(bens.text(/A balance has to be zero/)).toBeVisible();
   await bens.tap('Cancel');
   await bens.tap(/Settle up/);
-  await tickBox(bens, /^Ben pays/).click();
-  await expectPlan(bens, ['Ben pays Ana $2.15 ✓']);
+  await bens.tap('Record a different payment');
+  await bens.field('Amount').fill('2');
+  await bens.choose('Ana');
+  await submit(bens, 'Save repayment');
+  await tickBox(bens, 'Ben pays Ana $0.15').click();
+  await expectPlan(bens, ['Ben pays Ana $0.15 ✓']);
   await bens.tap('Back');
   await chooseTripOption(bens, 'Leave trip');
 
@@ -92,4 +96,37 @@ test('a full trip refuses a 51st person, grows its card, and holds the one free 
   await phone.field('Trip name').fill('Lisbon');
   await phone.tap('Create trip');
   await expect(phone.page).toHaveURL(/upgrade\?feature=trips/);
+});
+
+test('an organiser undoes a delete, hands over the pool, archives, reopens and deletes', async ({ openPhone }) => {
+  const ana = await addPerson('Ana');
+  const trip = await addTrip(ana);
+  await trip.putIn(['Ana'], { amount: '50' });
+  await trip.spend([{ title: 'Taxi', amount: '20' }]);
+  const phone = await at('/trips', openPhone(ana));
+  await phone.testId('trip-card').click();
+
+  await expense(phone, 'Taxi').click();
+  await phone.tap('Delete');
+  await expect(phone.text('No expenses yet')).toBeVisible();
+  await phone.tap('Undo');
+  await expect(expense(phone, 'Taxi')).toBeVisible();
+
+  await phone.openTab('People');
+  await phone.tap('Add guest');
+  await phone.field('Friend’s name').fill('Ben');
+  await submit(phone, 'Save');
+  await phone.openTab('Pool');
+  await phone.tap('Hand over');
+  await phone.choose('Ben');
+  await expect(phone.testId('own-balance')).toContainText('You get back $30.00');
+
+  await chooseTripOption(phone, 'Archive trip');
+  await expect(phone.text('This trip is archived.')).toBeVisible();
+  await expect(phone.button('Add cash')).toBeHidden();
+  await phone.tap('Reopen');
+  await expect(phone.button('Add cash')).toBeVisible();
+
+  await chooseTripOption(phone, 'Delete trip');
+  await expect(phone.text('Going somewhere?')).toBeVisible();
 });

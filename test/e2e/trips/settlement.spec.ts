@@ -74,7 +74,9 @@ test('acceptance 6: a pool of 300 and an advance of 90 settle in two transfers',
 test('five friends in Japan: a pool in yen, an advance, the plan and its card', async ({
   openPhone,
 }) => {
-  const phone = await at('/trips', openPhone(await addPerson('Ana')));
+  const phone = await openPhone(await addPerson('Ana'));
+  await phone.openTab('Together');
+  await phone.tap(/^Trips/);
   await phone.tap('New trip');
   await phone.field('Trip name').fill('Japan 日本 🗾');
   for (const name of ['Ben', 'Cleo', 'Dev', '恵美']) {
