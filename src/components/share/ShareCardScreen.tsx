@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/src/constants/theme';
 import type { CardDesign } from '@/src/hooks/share/pen';
 import { useShareCard } from '@/src/hooks/share/useShareCard';
@@ -39,14 +39,14 @@ export function ShareCardScreen<Content>({
     >
       {card ? (
         <>
-          <Image
-            testID="share-card"
-            accessible
-            alt={description}
-            aria-label={description}
-            source={{ uri: card.uri }}
-            style={[styles.card, { aspectRatio: card.aspectRatio }]}
-          />
+          <View testID="share-card" accessible focusable role="img" aria-label={description}>
+            <Image
+              aria-hidden
+              alt=""
+              source={{ uri: card.uri }}
+              style={[styles.card, { aspectRatio: card.aspectRatio }]}
+            />
+          </View>
           <Text variant="caption" color="quiet" align="center">
             {t('trips.share.hint')}
           </Text>

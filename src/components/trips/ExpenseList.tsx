@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { latestFirst, type TripExpense } from '@/domain/trips/records';
 import { GUTTER } from '@/src/constants/theme';
 import { useDayName } from '@/src/hooks/common/useFormat';
@@ -79,7 +78,7 @@ export function ExpenseList({ view, header }: { view: TripView; header: ReactEle
 
   return (
     <>
-      <FlashList
+      <FlatList
         data={rows}
         keyExtractor={({ expense }) => expense.id}
         renderItem={({ item: { expense, first, last } }) => (
@@ -108,7 +107,7 @@ export function ExpenseList({ view, header }: { view: TripView; header: ReactEle
             hint={t(view.active ? 'emptyHint' : 'emptyClosed')}
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={5}
         contentContainerStyle={styles.content}
         showsVerticalScrollIndicator={false}
       />

@@ -98,7 +98,9 @@ test('a full trip refuses a 51st person, grows its card, and holds the one free 
   await expect(phone.page).toHaveURL(/upgrade\?feature=trips/);
 });
 
-test('an organiser undoes a delete, hands over the pool, archives, reopens and deletes', async ({ openPhone }) => {
+test('an organiser undoes a delete, hands over the pool, archives, reopens and deletes', async ({
+  openPhone,
+}) => {
   const ana = await addPerson('Ana');
   const trip = await addTrip(ana);
   await trip.putIn(['Ana'], { amount: '50' });

@@ -124,8 +124,8 @@ test('five friends in Japan: a pool in yen, an advance, the plan and its card', 
 
   await phone.tap('Share card');
   await expect(
-    phone.page.getByRole('img', { name: /^Japan 日本 🗾.*Ana pays Ben \$120\.60/ }).first(),
-  ).toBeAttached();
+    phone.page.getByRole('img', { name: /^Japan 日本 🗾.*Ana pays Ben \$120\.60/ }),
+  ).toBeVisible();
   const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap('Share')]);
   const png = readFileSync(await download.path());
   expect([png.toString('latin1', 1, 4), png.readUInt32BE(16)]).toEqual(['PNG', 1170]);
