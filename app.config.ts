@@ -63,7 +63,7 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-localization',
     'expo-iap',
-    'expo-quick-actions',
+    './plugins/withFreshLinks',
     'expo-web-browser',
     ['expo-secure-store', { faceIDPermission }],
     ['expo-local-authentication', { faceIDPermission }],

@@ -51,6 +51,9 @@ export async function checkAndroidProject(folder: string) {
     'AsyncStorage is too small for 100,000 entries.',
   );
 
+  const activity = await AndroidConfig.Paths.getMainActivityAsync(path.dirname(folder));
+  assert.match(activity.contents, /LAUNCHED_FROM_HISTORY.*super\.onCreate/s);
+
   const repositories = JSON.parse(property('android.extraMavenRepos') ?? '[]') as { url: string }[];
   assert(
     repositories.some(({ url }) =>

@@ -24,6 +24,8 @@
       <section>
         <h2>Phone</h2>
         <label><input id="airplane" type="checkbox" autocomplete="off" /> Airplane mode</label>
+        <button data-action="entry">Quick action: add</button>
+        <button data-action="scan">Quick action: scan</button>
       </section>
       <section>
         <h2>Store</h2>

@@ -62,6 +62,10 @@ button {
   font-weight: 600;
   cursor: pointer;
 }
+label {
+  display: block;
+  margin-bottom: 8px;
+}
 select {
   padding: 9px;
   border-radius: 12px;

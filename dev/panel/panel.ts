@@ -25,6 +25,9 @@ app.onload = () => {
 for (const button of document.querySelectorAll<HTMLElement>('[data-user]')) {
   button.onclick = () => tellApp('signInAs', button.dataset.user);
 }
+for (const button of document.querySelectorAll<HTMLElement>('[data-action]')) {
+  button.onclick = () => tellApp('quickAction', button.dataset.action);
+}
 
 const showWidgets = startHomeScreen(
   document.querySelector('#widgets') as HTMLElement,

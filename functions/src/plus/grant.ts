@@ -1,39 +1,48 @@
 import type { Transaction } from 'firebase-admin/firestore';
+import type { Standing } from '@/domain/account/collections';
 import { plusFrom } from '@/domain/plus/entitlement';
-import { ONLY } from '@/domain/records/envelope';
+import { ONLY, type Stored } from '@/domain/records/envelope';
 import { ROOT, userSpace } from '@/domain/records/space';
 import { updateStanding } from '../account/standing';
 import { records } from '../platform/records';
-import type { StorePurchase } from './stores';
+import type { PaidUntil } from './stores';
 
-/**
- * Brings an account and its partner in line with what the account's purchases are paid until.
- * It reads now and returns the writing, because a transaction must finish all its reads first.
- */
-export async function prepareGrant(
-  transaction: Transaction,
-  userId: string,
-  paid: StorePurchase['paidUntil'][],
-) {
-  const standingOf = (id: string) => records(userSpace(id), 'standing').get(ONLY, transaction);
+function plusFor(paid: PaidUntil[]) {
   const ends = paid.filter((until) => typeof until === 'number');
-  const plus = {
+  return {
     plusUntil: ends.length > 0 ? Math.max(...ends) : null,
     plusLifetime: paid.includes('forever'),
   };
+}
 
-  const own = await standingOf(userId);
-  if (!own || (own.plusUntil === plus.plusUntil && own.plusLifetime === plus.plusLifetime))
-    return null;
+/** Brings accounts, and their partners, in line with what each account's purchases are paid until. */
+export async function applyPurchases(
+  transaction: Transaction,
+  paidByUser: Map<string, PaidUntil[]>,
+  now: number,
+) {
+  const standingOf = (id: string) => records(userSpace(id), 'standing').get(ONLY, transaction);
+  // Gathered first, since a subscription that moves between partners changes each of them twice.
+  const updates = new Map<string, [Stored<Standing>, Partial<Standing>]>();
+  const change = (standing: Stored<Standing>, changes: Partial<Standing>) =>
+    updates.set(standing.ownerId, [
+      standing,
+      { ...updates.get(standing.ownerId)?.[1], ...changes },
+    ]);
 
-  const household = own.householdId
-    ? await records(ROOT, 'households').get(own.householdId, transaction)
-    : undefined;
-  const partnerId = household?.memberIds.find((id) => id !== userId);
-  const partner = partnerId ? await standingOf(partnerId) : undefined;
+  for (const [userId, paid] of paidByUser) {
+    const [own, plus] = [await standingOf(userId), plusFor(paid)];
+    if (!own || (own.plusUntil === plus.plusUntil && own.plusLifetime === plus.plusLifetime))
+      continue;
+    change(own, plus);
 
-  return (now: number) => {
-    updateStanding(transaction, own, plus, now);
-    if (partner) updateStanding(transaction, partner, plusFrom(plus), now);
-  };
+    if (!own.householdId) continue;
+    const household = await records(ROOT, 'households').get(own.householdId, transaction);
+    const partnerId = household?.memberIds.find((id) => id !== userId);
+    const partner = partnerId && (await standingOf(partnerId));
+    if (partner) change(partner, plusFrom(plus));
+  }
+
+  for (const [standing, changes] of updates.values())
+    updateStanding(transaction, standing, changes, now);
 }

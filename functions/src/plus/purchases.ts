@@ -3,8 +3,8 @@ import { getFirestore, type CollectionReference, type Transaction } from 'fireba
 import type { StoreName } from '@/domain/plus/calls';
 import { transact } from '../platform/records';
 import { buyers, findBuyer } from './buyers';
-import { prepareGrant } from './grant';
-import type { StorePurchase } from './stores';
+import { applyPurchases } from './grant';
+import type { PaidUntil, StorePurchase } from './stores';
 
 interface PurchaseRecord extends Pick<StorePurchase, 'orderId' | 'paidUntil'> {
   /** Null until an account claims a purchase that names none. */
@@ -57,17 +57,17 @@ export const recordPurchase = ({ store, purchase, askedAt }: StoreAnswer, claima
       purchase.refundedOrderId,
     );
 
-    const grants = [];
+    const paidByUser = new Map<string, PaidUntil[]>();
     for (const userId of new Set([record.userId, stored?.userId])) {
       if (!userId) continue;
       const { docs } = await purchasesOf(transaction, userId);
       const paid = docs.filter((other) => other.id !== id).map((other) => other.data().paidUntil);
       if (userId === record.userId) paid.push(record.paidUntil);
-      grants.push(await prepareGrant(transaction, userId, paid));
+      paidByUser.set(userId, paid);
     }
 
+    await applyPurchases(transaction, paidByUser, askedAt);
     transaction.set(purchases().doc(id), record);
-    for (const grant of grants) grant?.(askedAt);
     return record;
   });
 

@@ -2,14 +2,16 @@ import type { CallableOptions } from 'firebase-functions/https';
 import type { Receipt, StoreName } from '@/domain/plus/calls';
 import { Refusal } from '@/domain/server/refusal';
 
+/** Null for a purchase that gives nothing: unpaid, on hold or revoked. */
+export type PaidUntil = number | 'forever' | null;
+
 /** What a store says of a purchase now. */
 export interface StorePurchase {
   /** Stays the same across a subscription's renewals. */
   id: string;
   /** The latest payment. */
   orderId: string | null;
-  /** Null when it gives nothing: unpaid, on hold or revoked. */
-  paidUntil: number | 'forever' | null;
+  paidUntil: PaidUntil;
   /** What `beginPurchase` gave the account that paid. A redeemed gift code has none. */
   buyerToken: string | null;
   /** A refund that the store announces once, and leaves out of later answers. */
