@@ -31,8 +31,8 @@ const androidWidget = (size: string, columns: number, rows: number): AndroidWidg
   description: WIDGET_DESCRIPTION,
   targetCellWidth: columns,
   targetCellHeight: rows,
-  minWidth: `${70 * columns - 30}dp`,
-  minHeight: `${70 * rows - 30}dp`,
+  minWidth: `${62 * columns}dp`,
+  minHeight: `${80 * rows}dp`,
   resizeMode: 'horizontal|vertical',
   // The shortest that Android allows. It is what turns the month with the app closed.
   updatePeriodMillis: 30 * 60 * 1000,

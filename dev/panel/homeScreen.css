@@ -19,7 +19,7 @@
 }
 .widget.large {
   flex-direction: column;
-  height: 338px;
+  height: 354px;
 }
 .widget span {
   display: block;
@@ -35,7 +35,7 @@
   flex-direction: column;
 }
 .widget.large .summary {
-  flex: 0 0 140px;
+  flex: 0 0 130px;
 }
 .widget .categories {
   display: flex;

@@ -35,7 +35,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
       tintBorder: '#22542F',
       accent: '#9BDCA8',
     }),
-    fills: { household: '#23693B', personal: '#55661B', sub: '#7A4E24' },
+    fills: { personal: '#23693B', household: '#14575A', sub: '#55661B' },
   },
   lagoon: {
     light: {
@@ -55,7 +55,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
       tintBorder: '#14536A',
       accent: '#7EDCEC',
     }),
-    fills: { household: '#0B6C82', personal: '#0B6B58', sub: '#27508F' },
+    fills: { personal: '#0B6C82', household: '#27508F', sub: '#0B6B58' },
   },
   ember: {
     light: {
@@ -75,7 +75,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
       tintBorder: '#66361A',
       accent: '#FDBA86',
     }),
-    fills: { household: '#B4460F', personal: '#875A0B', sub: '#8F2D3F' },
+    fills: { personal: '#B4460F', household: '#A3243B', sub: '#875A0B' },
   },
   blossom: {
     light: {
@@ -95,7 +95,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
       tintBorder: '#6D2248',
       accent: '#F9A8CE',
     }),
-    fills: { household: '#B81E62', personal: '#86327F', sub: '#A6402F' },
+    fills: { personal: '#B81E62', household: '#86327F', sub: '#A6402F' },
   },
   iris: {
     light: {
@@ -115,7 +115,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
       tintBorder: '#44308C',
       accent: '#C7B8FD',
     }),
-    fills: { household: '#6538CF', personal: '#3B47A8', sub: '#922A94' },
+    fills: { personal: '#6538CF', household: '#3B47A8', sub: '#922A94' },
   },
   graphite: {
     light: {
@@ -135,6 +135,6 @@ export const PALETTES: Record<ThemeName, Palette> = {
       tintBorder: '#3F3F46',
       accent: '#E4E4E7',
     }),
-    fills: { household: '#34343A', personal: '#44546A', sub: '#5F564E' },
+    fills: { personal: '#34343A', household: '#44546A', sub: '#5F564E' },
   },
 };

@@ -14,7 +14,7 @@ export function iosWidgetRuntime(): string {
     banner: { js: 'var require = () => ({});' },
     alias: {
       expo: `${BUNDLE}/expo-module-stub.ts`,
-      react: `${BUNDLE}/react-stub.ts`,
+      react: './test/widgets/reactStub.js',
       'react/jsx-runtime': `${BUNDLE}/jsx-runtime-stub.ts`,
     },
   };

@@ -11,7 +11,7 @@ import { z } from 'zod';
 import { planOf } from '@/domain/plus/plans';
 import { Refusal } from '@/domain/server/refusal';
 import { refuseFailure } from './storeFailure';
-import type { Store, StorePurchase } from './stores';
+import type { PaidUntil, Store, StorePurchase } from './stores';
 
 interface AppStoreSettings {
   bundleId: string;
@@ -33,7 +33,7 @@ const isForged = (error: unknown) =>
 const toPurchase = (
   id: string,
   { transactionId, revocationDate, appAccountToken }: Transaction,
-  paidUntil?: StorePurchase['paidUntil'],
+  paidUntil?: PaidUntil,
 ): StorePurchase => ({
   id,
   orderId: transactionId ?? null,

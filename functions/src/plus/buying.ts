@@ -1,6 +1,5 @@
 import { beginPurchaseCall, claimPurchaseCall } from '@/domain/plus/calls';
 import { Refusal } from '@/domain/server/refusal';
-import { readStanding } from '../account/standing';
 import { callable } from '../platform/callable';
 import type { Clock } from '../platform/clock';
 import { buyerTokenOf } from './buyers';
@@ -21,7 +20,6 @@ export const claimPurchase = (stores: Stores, clock: Clock) =>
   callable(
     claimPurchaseCall,
     async (receipt, callerId) => {
-      await readStanding(callerId);
       const { store } = receipt;
       const askedAt = clock.now();
       const purchase = await openStore(stores, store).verify(receipt);

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { getFirestore, type CollectionReference, type Transaction } from 'firebase-admin/firestore';
 import type { StoreName } from '@/domain/plus/calls';
+import { readStanding } from '../account/standing';
 import { transact } from '../platform/records';
 import { buyers, findBuyer } from './buyers';
 import { applyPurchases } from './grant';
@@ -41,6 +42,8 @@ function withRefunds(record: PurchaseRecord, refundedOrderId: string | undefined
  */
 export const recordPurchase = ({ store, purchase, askedAt }: StoreAnswer, claimantId?: string) =>
   transact(async (transaction) => {
+    // Refuses an account that was deleted while the store was being asked.
+    if (claimantId) await readStanding(claimantId, transaction);
     const id = `${store}_${createHash('sha256').update(purchase.id).digest('hex')}`;
     const stored = (await transaction.get(purchases().doc(id))).data();
     const stale = stored && stored.askedAt > askedAt;

@@ -9,7 +9,7 @@ export function ThemeSwatch() {
   return (
     <VStack aria-hidden gap={8} style={styles.page}>
       <HStack gap={4}>
-        <View style={[styles.aside, { backgroundColor: fills.personal }]} />
+        <View style={[styles.aside, { backgroundColor: fills.household }]} />
         <VStack grow justify="space-between" style={styles.ledger}>
           <View style={styles.amount} />
           <ProgressBar fraction={0.7} height={4} tint={colors.onFill} track={colors.fillTrack} />
@@ -28,7 +28,7 @@ export function ThemeSwatch() {
 
 const useStyles = themedStyles(({ colors, fills }) => ({
   page: { padding: 10, borderRadius: RADIUS.control, backgroundColor: colors.page },
-  ledger: { height: 48, padding: 9, borderRadius: 10, backgroundColor: fills.household },
+  ledger: { height: 48, padding: 9, borderRadius: 10, backgroundColor: fills.personal },
   aside: { width: 14, height: 38, borderRadius: 6 },
   amount: { width: '50%', height: 10, borderRadius: 3, backgroundColor: colors.onFill },
   panel: {

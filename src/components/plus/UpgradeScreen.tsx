@@ -16,17 +16,17 @@ import { PurchaseTerms } from './PurchaseTerms';
 export function UpgradeScreen() {
   const { t } = useTranslation();
   const { feature } = useLocalSearchParams<{ feature?: string }>();
-  const { source, summary } = usePlusStatus();
+  const { plus, lifetime, subscribed, summary } = usePlusStatus();
   const goBack = useGoBack();
   const { store, run, busyWith, refusal, awaitingPayment } = useBilling(goBack);
   const [chosen, choose] = useState<Plan>('yearly');
 
-  const subscribed = source === 'subscription';
-  const selling = !source || (subscribed && chosen === 'lifetime');
+  const canSwitch = subscribed && !lifetime;
+  const selling = !plus || (canSwitch && chosen === 'lifetime');
   const shop = useOffers(selling);
   const offers = shop.offers?.filter(({ plan }) => !subscribed || plan === 'lifetime') ?? [];
   const offer = selling ? (offers.find(({ plan }) => plan === chosen) ?? offers[0]) : undefined;
-  const wanted = source ? undefined : BENEFITS.find((benefit) => benefit === feature);
+  const wanted = plus ? undefined : BENEFITS.find((benefit) => benefit === feature);
   const pitch = t(wanted ? `plus.features.${wanted}.headline` : 'plus.headline');
 
   return (
@@ -47,7 +47,7 @@ export function UpgradeScreen() {
         </>
       }
     >
-      <PlusHero title={source ? t('plus.active') : pitch} message={summary} />
+      <PlusHero title={plus ? t('plus.active') : pitch} message={summary} />
       {offer && <PlanPicker offers={offers} chosen={offer.plan} onChoose={choose} />}
       {offer && subscribed && <Notice tone="warning" message={t('plus.cancelAfterLifetime')} />}
       {selling && !shop.offers && !shop.refusal && <Skeleton />}
@@ -63,7 +63,7 @@ export function UpgradeScreen() {
       {subscribed && (
         <Button variant="secondary" label={t('plus.manage')} onPress={() => run('manage')} />
       )}
-      {subscribed && !selling && (
+      {canSwitch && !selling && (
         <Button
           variant="secondary"
           label={t('plus.switchToLifetime')}

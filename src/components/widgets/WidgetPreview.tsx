@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   },
   small: { width: 158, height: 158 },
   medium: { height: 158, flexDirection: 'row' },
-  large: { height: 338 },
-  tallSummary: { height: 140 },
+  large: { height: 354 },
+  tallSummary: { height: 130 },
   bar: { paddingVertical: 4 },
 });

@@ -6,25 +6,24 @@ import { useCurrentCouple } from '../household/useCouple';
 import { useStanding } from '../session/useProfile';
 import { usePlusIn } from './usePlus';
 
-interface PlusStatus {
-  source: 'lifetime' | 'subscription' | 'partner' | null;
-  summary: string;
-}
-
-/** Where an account's Plus comes from, and a sentence that says so. */
-export function usePlusStatus(): PlusStatus {
+/** What gives an account Plus, and a sentence that says so. */
+export function usePlusStatus() {
   const { t } = useTranslation(undefined, { keyPrefix: 'plus.status' });
   const [standing, format] = [useStanding(), useFormat()];
   const name = useCurrentCouple()?.partner.name;
-  const owned = usePlusIn({ ...standing, ...plusFrom(null) });
+  const lifetime = standing.plusLifetime;
+  const subscribed = usePlusIn({ ...standing, ...plusFrom(null), plusLifetime: false });
   const inherited = usePlusIn({ ...standing, plusUntil: null, plusLifetime: false });
 
-  if (standing.plusLifetime) return { source: 'lifetime', summary: t('lifetime') };
-  if (owned) {
-    const date = format.day(dayAt(standing.plusUntil ?? 0), 'dated');
-    return { source: 'subscription', summary: t(inherited ? 'both' : 'subscription', { date }) };
+  function summarize() {
+    if (lifetime) return t(subscribed ? 'lifetimeAndSubscription' : 'lifetime');
+    if (subscribed) {
+      const date = format.day(dayAt(standing.plusUntil ?? 0), 'dated');
+      return t(inherited ? 'both' : 'subscription', { date });
+    }
+    if (inherited) return t('partner', { name: name ?? t('yourPartner') });
+    return name ? t('freeWith', { name }) : t('free');
   }
-  if (inherited)
-    return { source: 'partner', summary: t('partner', { name: name ?? t('yourPartner') }) };
-  return { source: null, summary: name ? t('freeWith', { name }) : t('free') };
+
+  return { plus: lifetime || subscribed || inherited, lifetime, subscribed, summary: summarize() };
 }

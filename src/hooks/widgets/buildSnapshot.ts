@@ -25,7 +25,7 @@ interface SnapshotOptions {
 const ROOM = {
   small: { categories: 0, spentSize: 26, fits: 8 },
   medium: { categories: 4, spentSize: 26, fits: 8 },
-  large: { categories: 5, spentSize: 38, fits: 12 },
+  large: { categories: 5, spentSize: 34, fits: 12 },
 };
 
 /** Every amount and proportion passes through here, so masking leaves none in the snapshot. */

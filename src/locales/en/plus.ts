@@ -6,6 +6,7 @@ export const plus = {
     free: 'One purchase covers you and your partner.',
     freeWith: 'One purchase covers you and {{name}}.',
     lifetime: 'Yours for life, with nothing more to pay.',
+    lifetimeAndSubscription: 'Yours for life. Make sure that your subscription is cancelled.',
     subscription: 'Paid until {{date}}.',
     both: 'Paid until {{date}}. Your partner’s purchase covers you too, so you need only one.',
     partner: '{{name}}’s purchase already covers you.',
@@ -15,22 +16,22 @@ export const plus = {
     subLedgers: {
       title: 'Unlimited sub-ledgers',
       headline: 'A ledger for everything',
-      free: 'Free accounts have {{subLedgers}}',
+      free: 'A free account has room for {{subLedgers}}',
     },
     trips: {
       title: 'Unlimited trips',
       headline: 'Plan the next trip too',
-      free: 'Free accounts organise {{trips}} at a time',
+      free: 'A free account organises {{trips}} at a time',
     },
     goals: {
       title: 'Unlimited savings goals',
       headline: 'Save for all of it',
-      free: 'Free accounts have {{goals}}',
+      free: 'A free account has room for {{goals}}',
     },
     widgets: {
       title: 'Medium and large widgets',
       headline: 'See more at a glance',
-      free: 'Free accounts have the small one',
+      free: 'A free account has the small one',
     },
     themes: {
       title: 'Six more themes',
@@ -72,7 +73,7 @@ export const plus = {
   ad: { label: 'Ad', spoken: 'Ad for Twopurse Plus: {{feature}}', line: '{{feature}} with Plus' },
   themes: {
     title: 'Theme',
-    hint: 'Every theme follows your phone between light and dark.',
+    hint: 'Each one comes in light and dark.',
     locked: '{{name}}, needs Plus',
     names: {
       default: 'Classic',

@@ -1,9 +1,9 @@
 export const widgets = {
   title: 'Widgets',
   howToAdd:
-    'To add one, touch and hold your home screen, open the widgets and find Twopurse. Tapping it starts an entry.',
+    'To add one, touch and hold your home screen and look for Twopurse. A tap on it starts an entry.',
   mask: 'Hide amounts',
-  maskHint: 'Widgets and notifications show ••• in their place',
+  maskHint: 'Show ••• in widgets and notifications',
   amountsHidden: 'Amounts hidden',
   amountsShown: 'Amounts shown',
   ledger: 'Ledger',

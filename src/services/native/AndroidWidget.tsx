@@ -68,7 +68,7 @@ function Figures({ figures, large }: { figures: WidgetFigures; large: boolean })
         flexDirection: large ? 'column' : 'row',
       }}
     >
-      <FlexWidget style={large ? { width: 'match_parent', height: 140 } : column}>
+      <FlexWidget style={large ? { width: 'match_parent', height: 130 } : column}>
         <Ends text={figures.ledger} end={`🔥 ${figures.streak}`} size={13} weight="600" />
         <FlexWidget style={{ flex: 1 }} />
         <Words text={figures.period} size={11} />

@@ -75,7 +75,7 @@ export const IosWidget = (props: IosWidgetProps, environment: WidgetEnvironment)
   }
 
   const summary = (
-    <VStack alignment="leading" spacing={2} modifiers={large ? [frame({ height: 140 })] : []}>
+    <VStack alignment="leading" spacing={2} modifiers={large ? [frame({ height: 130 })] : []}>
       <HStack spacing={3}>
         {words(content.ledger, 13, 'semibold')}
         <Spacer />

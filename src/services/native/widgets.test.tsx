@@ -12,6 +12,8 @@ jest.mock('expo-widgets/build/ExpoWidgets', () => ({
     return { updateTimeline: (timeline) => Object.assign(mockIos, { timeline }) };
   }),
 }));
+jest.mock('@expo/ui/swift-ui', () => ({}));
+jest.mock('@expo/ui/swift-ui/modifiers', () => ({}));
 const mockDrawn = {};
 jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({
   AndroidWidget: {
@@ -39,8 +41,8 @@ const draw = Platform.select({
   async ios(size) {
     const { props } = mockIos.timeline.findLast(({ timestamp }) => timestamp <= Date.now());
     const root = runInNewContext(
-      `${iosWidgetRuntime()}; __expoWidgetLayout = (${mockIos.layout}); __expoWidgetRender(props, environment)`,
-      { props, environment: { widgetFamily: `system${size}` } },
+      `${iosWidgetRuntime()}; __expoWidgetLayout = (${mockIos.layout}); __expoWidgetRender(...inputs)`,
+      { inputs: [props, { widgetFamily: `system${size}` }] },
     );
     // As in the extension, a list nested among other children is dropped.
     const nodes = flatten(root, (node) =>

@@ -56,10 +56,10 @@ test('a store that fails leaves the app free, and a theme lasts as long as Plus'
 }) => {
   const [maya, sam] = [await addPerson('Maya'), await addPerson('Sam')];
   const { phone, widget, makeStore, refund } = await openInPanel(openPhone, maya);
-  const [CLASSIC, FOREST] = ['rgb(15, 118, 110)', 'rgb(85, 102, 27)'];
-  await makeStore('unreachable');
+  const [CLASSIC, FOREST] = ['rgb(15, 118, 110)', 'rgb(35, 105, 59)'];
   await phone.openTab('Me');
   await phone.tap(/^Theme/);
+  await makeStore('unreachable');
   await phone.choose('Forest, needs Plus');
   await expect(phone.text('Can’t reach the store.')).toBeVisible();
 

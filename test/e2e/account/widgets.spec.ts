@@ -39,6 +39,8 @@ test('acceptance 11: with masking on, the widgets show ••• instead of amou
     await phone.untilAllSent();
     await phone.tap('Back');
     await phone.tap('Sign out');
+    await phone.button('Cancel').waitFor();
+    await phone.tap('Sign out');
     await expect(widget('small')).toHaveText('TwopurseSign in to see your month.');
   });
 });
