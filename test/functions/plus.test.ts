@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getFirestore } from 'firebase-admin/firestore';
 import { addCouple, addPerson, link } from '@/dev/seed/people';
 import { createServer } from '@/dev/seed/server';
+import { changeMembershipCall } from '@/domain/household/calls';
 import { beginPurchaseCall, claimPurchaseCall, setThemeCall } from '@/domain/plus/calls';
 import { hasPlus } from '@/domain/plus/entitlement';
 import { Refusal } from '@/domain/server/refusal';
@@ -79,6 +80,17 @@ describe('a purchase', () => {
     await notify();
     expect(await claim(theo)).toEqual({ active: false });
     expect(await plusOf(maya, theo)).toEqual([false, false]);
+  });
+
+  it('stops covering a partner at unlinking, and a renewal does not reach them', async () => {
+    const { maya, theo, household } = await addCouple();
+    const { purchase, call, claim, notify, plusOf } = sale();
+    await claim(theo);
+    await call(maya, changeMembershipCall, { householdId: household.id, action: 'unlink' });
+    expect(await plusOf(maya, theo)).toEqual([false, true]);
+    purchase.paidUntil += 30 * DAY;
+    await notify();
+    expect(await plusOf(maya, theo)).toEqual([false, true]);
   });
 
   it('is what the store says, whatever the phone calls it', async () => {
