@@ -7,8 +7,12 @@ import { usePurchaseUpkeep } from '@/src/hooks/plus/usePurchaseUpkeep';
 import { useRecurringJobs } from '@/src/hooks/recurring/useRecurringJobs';
 import { usePendingTripRates } from '@/src/hooks/trips/usePendingTripRates';
 import { useWidgetUpkeep } from '@/src/hooks/widgets/useWidgetUpkeep';
+import { usePhotoUpkeep } from '@/src/hooks/capture/usePhotoUpkeep';
+import { useImportUpkeep } from '@/src/hooks/imports/useImportUpkeep';
 
 const JOBS = [
+  useImportUpkeep,
+  usePhotoUpkeep,
   useNoticeDelivery,
   useRecurringJobs,
   useSnapshotUpkeep,
