@@ -17,6 +17,7 @@ import {
   Skeleton,
   VStack,
 } from '../common';
+import { ImportProgress } from '../imports/ImportProgress';
 import { CategoryChips } from './CategoryChips';
 import { EntryList } from './EntryList';
 import { MonthSheet } from './MonthSheet';
@@ -87,6 +88,7 @@ export function LedgerBrowser({ ledger, firstMonth }: { ledger: Ledger; firstMon
         {searching && !complete && entries.length > 0 && (
           <Notice message={t('ledger.stillArriving')} />
         )}
+        <ImportProgress />
       </VStack>
       <EntryList
         ledger={ledger}
