@@ -12,6 +12,7 @@ const { readAndroidManifestAsync, getMainApplicationOrThrow } = AndroidConfig.Ma
 const PERMISSIONS = {
   'android.permission.ACCESS_NETWORK_STATE': 'the offline badge',
   'android.permission.CAMERA': 'scanning receipts',
+  'android.permission.DETECT_SCREEN_CAPTURE': 'expo-screen-capture, which uses it as it starts',
   'android.permission.INTERNET': 'sync',
   'android.permission.USE_BIOMETRIC': 'the lock',
   'android.permission.USE_FINGERPRINT': 'the lock, before Android 9',
