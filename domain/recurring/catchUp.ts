@@ -19,7 +19,7 @@ interface Circumstances {
 }
 
 /** The same wherever it is derived, so that only one of several posters can create the entry. */
-export const occurrenceId = (ruleId: string, date: Day): string => `${ruleId}_${date}`;
+const occurrenceId = (ruleId: string, date: Day): string => `${ruleId}_${date}`;
 
 /** The days whose rates `catchUp` will ask for. */
 export const rateDaysOf = (rule: RuleFields, today: Day): Day[] =>

@@ -51,7 +51,7 @@ export async function catchUpRule(space: Space, seen: Rule, now: number): Promis
       step.occurrences.map(({ id }) => entries.get(id, transaction)),
     );
     for (const { id, fields } of step.occurrences.filter((_, index) => !posted[index])) {
-      entries.create(transaction, id, fields, { ownerId: rule.ownerId, now });
+      entries.create(transaction, id, fields, { ownerId: rule.ownerId, now, yields: true });
     }
     return change(step.advanced);
   });

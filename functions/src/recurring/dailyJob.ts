@@ -3,15 +3,22 @@ import * as logger from 'firebase-functions/logger';
 import { fromSnapshot } from '@/domain/records/envelope';
 import type { Space } from '@/domain/records/space';
 import type { Rule } from '@/domain/recurring/rule';
+import { isDue } from '@/domain/recurring/schedule';
 import { catchUpRule, latestDayAt } from './catchUpRule';
 
 /** Also how many rules are worked on at once. */
 export const RULES_A_PAGE = 50;
 
+async function catchUpFully(space: Space, rule: Rule, now: number) {
+  const after = await catchUpRule(space, rule, now);
+  const mayOweMore = after.nextDate > rule.nextDate && isDue(after, latestDayAt(now));
+  if (mayOweMore) await catchUpFully(space, after, now);
+}
+
 async function succeedsWith(document: QueryDocumentSnapshot, now: number): Promise<boolean> {
   try {
     const rule = fromSnapshot<Rule>(document);
-    if (rule) await catchUpRule(document.ref.parent.parent?.path as Space, rule, now);
+    if (rule) await catchUpFully(document.ref.parent.parent?.path as Space, rule, now);
     return true;
   } catch (error) {
     logger.error(`Could not catch up ${document.ref.path}`, error);
@@ -19,10 +26,7 @@ async function succeedsWith(document: QueryDocumentSnapshot, now: number): Promi
   }
 }
 
-/**
- * Holds one page at a time. A rule that is still due after its step has moved further down the
- * order, so a later page meets it again. It fails, and so is run again, only after trying them all.
- */
+/** Holds one page at a time. It fails, and so is run again, only after trying every rule. */
 export async function postDueRules(now: number) {
   const due = getFirestore()
     .collectionGroup('recurringRules')

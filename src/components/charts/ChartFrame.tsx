@@ -7,7 +7,8 @@ import { Text, WithSkia } from '../common';
 
 const AXIS_WIDTH = 44;
 const SLOT_LABEL_WIDTH = 64;
-const MOST_SLOT_LABELS = 6;
+/** Roughly, with a share of the gap between two labels. */
+const CHARACTER_WIDTH = 10;
 /** A drag has to go this far sideways before it stops being a scroll. */
 const DRAG_START = 8;
 export const LABEL_HEIGHT = TYPE.caption.lineHeight;
@@ -87,7 +88,9 @@ export function ChartFrame({
 }: ChartFrameProps) {
   const [width, setWidth] = useState(0);
   const last = slots.length - 1;
-  const stride = Math.ceil(slots.length / MOST_SLOT_LABELS);
+  const slotWidth = Math.max(1, width - AXIS_WIDTH) / slots.length;
+  const longest = Math.max(1, ...slots.map((name) => name.length));
+  const stride = Math.ceil((longest * CHARACTER_WIDTH) / slotWidth);
 
   function select(wanted: number) {
     const slot = Math.min(last, Math.max(0, wanted));
@@ -95,8 +98,7 @@ export function ChartFrame({
     haptics.tick();
     onSelect(slot);
   }
-  const touch = ({ x }: { x: number }) =>
-    select(Math.floor(((x - AXIS_WIDTH) / (width - AXIS_WIDTH)) * slots.length));
+  const touch = ({ x }: { x: number }) => select(Math.floor((x - AXIS_WIDTH) / slotWidth));
   const gesture = Gesture.Race(
     Gesture.Pan().runOnJS(true).activeOffsetX([-DRAG_START, DRAG_START]).onUpdate(touch),
     Gesture.Tap().runOnJS(true).onStart(touch),

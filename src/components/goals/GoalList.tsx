@@ -1,13 +1,35 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { GUTTER, RADIUS } from '@/src/constants/theme';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { GUTTER, RADIUS, TOUCH_SIZE } from '@/src/constants/theme';
 import { addressOf, type GoalView } from '@/src/hooks/goals/useGoals';
 import { useGoalWords } from '@/src/hooks/goals/useGoalWords';
-import { Button, HStack, ListCard, Text, Touchable, VStack } from '../common';
+import { Button, HStack, IconTile, ListCard, Text, Touchable, VStack } from '../common';
 import { ContributionSheet } from './ContributionSheet';
 import { GoalRing } from './GoalRing';
+
+/** Below this width, the button's word would crowd the goal's figures. */
+const ROOMY = 360;
+
+function AddButton({ label, onPress }: { label: string; onPress(): void }) {
+  const { t } = useTranslation();
+  return useWindowDimensions().width < ROOMY ? (
+    <Touchable aria-label={label} onPress={onPress}>
+      <IconTile icon="add" size={TOUCH_SIZE} />
+    </Touchable>
+  ) : (
+    <Button
+      label={t('common.add')}
+      aria-label={label}
+      icon="add"
+      variant="secondary"
+      small
+      style={styles.add}
+      onPress={onPress}
+    />
+  );
+}
 
 function GoalRow({ view }: { view: GoalView }) {
   const { t } = useTranslation();
@@ -36,15 +58,7 @@ function GoalRow({ view }: { view: GoalView }) {
         </VStack>
       </Touchable>
       {takesContributions && remaining > 0 && (
-        <Button
-          label={t('common.add')}
-          aria-label={t('goals.addTo', { name: goal.name })}
-          icon="add"
-          variant="secondary"
-          small
-          style={styles.add}
-          onPress={() => setAdding(true)}
-        />
+        <AddButton label={t('goals.addTo', { name: goal.name })} onPress={() => setAdding(true)} />
       )}
       {adding && <ContributionSheet view={view} direction="add" onClose={() => setAdding(false)} />}
     </HStack>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Direction } from '@/domain/goals/forms';
 import { useGoal, type GoalAddress, type GoalView } from '@/src/hooks/goals/useGoals';
-import { useManageGoal } from '@/src/hooks/goals/useManageGoal';
+import { useManageGoal, type ManageGoal } from '@/src/hooks/goals/useManageGoal';
 import {
   Button,
   Header,
@@ -19,9 +19,8 @@ import { GoalHistory } from './GoalHistory';
 import { GoalMenu } from './GoalMenu';
 import { GoalSummary } from './GoalSummary';
 
-function GoalPage({ view }: { view: GoalView }) {
+function GoalPage({ view, manage }: { view: GoalView; manage: ManageGoal }) {
   const { t } = useTranslation();
-  const manage = useManageGoal(view);
   const [direction, setDirection] = useState<Direction | null>(null);
   const { goal, couple, editable, takesContributions, saved, remaining } = view;
   const partner = couple && { name: couple.partner.name };
@@ -89,6 +88,11 @@ function GoalPage({ view }: { view: GoalView }) {
 
 export function GoalScreen(address: GoalAddress) {
   const { view, loading } = useGoal(address);
+  const manage = useManageGoal(address);
+  // A goal that is being deleted stays on screen until the screen has gone.
+  const [latest, keep] = useState(view);
+  if (view && view !== latest) keep(view);
+  const shown = manage.pending || manage.succeeded ? latest : view;
   if (loading) return <LoadingScreen />;
-  return view ? <GoalPage view={view} /> : <MissingScreen />;
+  return shown ? <GoalPage view={shown} manage={manage} /> : <MissingScreen />;
 }

@@ -7,7 +7,7 @@ import { dayAt } from '@/domain/values/day';
 import type { Amount } from '@/domain/values/money';
 import { useDayName, useFormat } from '@/src/hooks/common/useFormat';
 import { useRateWords } from '@/src/hooks/fx/useRateWords';
-import { Button, IconTile, ListCard, Row, Sheet } from '../common';
+import { Button, IconTile, ListCard, Money, Row, Sheet } from '../common';
 import { ACCOUNT_LOOKS } from './accountLooks';
 
 interface AccountGroupProps {
@@ -48,7 +48,16 @@ export function AccountGroup({ type, accounts, home }: AccountGroupProps) {
         testID="account-group"
         title={title}
         leading={<IconTile {...ACCOUNT_LOOKS[type]} />}
-        value={worth(totalBalance(accounts, home))}
+        trailing={
+          <Money
+            amount={asWorth(type, totalBalance(accounts, home))}
+            currency={home.currency}
+            variant="body"
+            weight="semibold"
+            fits={11}
+            figures
+          />
+        }
         chevron
         oneLine
         onPress={() => setOpen(true)}

@@ -1,45 +1,42 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { growthOf, type TrendPoint } from '@/domain/netWorth/worth';
+import { StyleSheet } from 'react-native';
+import type { TrendPoint } from '@/domain/netWorth/worth';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { useTheme } from '@/src/hooks/common/useTheme';
 import { useToday } from '@/src/hooks/common/useToday';
 import { BarChart } from '../charts/BarChart';
 import { ChartFrame } from '../charts/ChartFrame';
 import { LineChart } from '../charts/LineChart';
-import { Badge, Card, HStack, Money, Segmented, Text, VStack } from '../common';
+import { Card, Chip, HStack, Money, OptionSheet, Text, VStack } from '../common';
+import { ChangeBadge } from './ChangeBadge';
 
 const PERIODS = ['half', 'year', 'all'] as const;
-const MONTHS_IN = { half: 6, year: 12, all: Infinity };
-/** A smaller fraction would show as 0%. */
-const LEAST_GROWTH = 0.0005;
+type Period = (typeof PERIODS)[number];
+const MONTHS_IN: Record<Period, number> = { half: 6, year: 12, all: Infinity };
 
-interface ChangeProps {
-  point: TrendPoint;
-  currency: string;
-  current: boolean;
-}
-
-function ChangeBadge({ point, currency, current }: ChangeProps) {
+function PeriodChip(choice: { value: Period; onChange(period: Period): void }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  if (!point.change) return null;
-  const direction = point.change > 0 ? 'up' : 'down';
-  const growth = Math.abs(growthOf(point) ?? 0);
-  const size =
-    current && growth >= LEAST_GROWTH
-      ? format.percent(growth, 1)
-      : format.money(Math.abs(point.change), currency, { trim: true });
-  const change = current ? t('netWorth.thisMonth', { change: size }) : size;
+  const [open, setOpen] = useState(false);
+  const [title, label] = [t('netWorth.period'), t(`netWorth.periods.${choice.value}`)];
   return (
-    <View accessible role="img" aria-label={t(`netWorth.${direction}`, { change })}>
-      <Badge
-        icon={`arrow-${direction}`}
-        tone={direction === 'up' ? 'positive' : 'danger'}
-        label={change}
+    <>
+      <Chip
+        label={label}
+        aria-label={`${title}: ${label}`}
+        menu
+        quiet
+        onPress={() => setOpen(true)}
       />
-    </View>
+      {open && (
+        <OptionSheet
+          {...choice}
+          title={title}
+          options={PERIODS.map((value) => ({ value, title: t(`netWorth.periods.${value}`) }))}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
   );
 }
 
@@ -47,7 +44,7 @@ function ChangeBadge({ point, currency, current }: ChangeProps) {
 export function TrendCard({ trend, currency }: { trend: TrendPoint[]; currency: string }) {
   const { t } = useTranslation();
   const [format, today, { colors, hues }] = [useFormat(), useToday(), useTheme()];
-  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('half');
+  const [period, setPeriod] = useState<Period>('half');
   const [touchedMonth, setTouchedMonth] = useState<string>();
   const points = trend.slice(-MONTHS_IN[period]);
   const point = points.find(({ month }) => month === touchedMonth) ?? points.at(-1);
@@ -60,13 +57,16 @@ export function TrendCard({ trend, currency }: { trend: TrendPoint[]; currency: 
   return (
     <Card gap={8} testID="net-worth">
       <VStack>
-        <HStack justify="space-between" wrap style={{ minHeight: 24 }}>
+        <HStack justify="space-between" wrap style={styles.heading}>
           <Text variant="secondary" color="quiet">
             {current ? t('netWorth.title') : t('netWorth.inMonth', { month })}
           </Text>
           <ChangeBadge point={point} currency={currency} current={current} />
         </HStack>
-        <Money amount={point.net} currency={currency} fits={15} smallDecimals />
+        <HStack justify="space-between" wrap>
+          <Money amount={point.net} currency={currency} fits={15} smallDecimals />
+          {trend.length > MONTHS_IN.half && <PeriodChip value={period} onChange={setPeriod} />}
+        </HStack>
       </VStack>
       {points.length === 1 ? (
         <Text variant="caption" color="quiet">
@@ -103,16 +103,9 @@ export function TrendCard({ trend, currency }: { trend: TrendPoint[]; currency: 
           />
         </ChartFrame>
       )}
-      {trend.length > MONTHS_IN.half && (
-        <Segmented
-          label={t('netWorth.period')}
-          options={PERIODS.filter((value) => value !== 'year' || trend.length > MONTHS_IN.year).map(
-            (value) => ({ value, label: t(`netWorth.periods.${value}`) }),
-          )}
-          value={period}
-          onChange={setPeriod}
-        />
-      )}
     </Card>
   );
 }
+
+// As tall with no badge as with one, so that the chart stays still under a finger.
+const styles = StyleSheet.create({ heading: { minHeight: 24 } });

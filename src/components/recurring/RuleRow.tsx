@@ -2,10 +2,9 @@ import { useState } from 'react';
 import type { Ledger } from '@/domain/ledger/ledger';
 import type { Rule } from '@/domain/recurring/rule';
 import type { Day } from '@/domain/values/day';
-import { useFormat } from '@/src/hooks/common/useFormat';
 import { useCategories } from '@/src/hooks/ledger/useCategories';
 import { useScheduleWords } from '@/src/hooks/recurring/useScheduleWords';
-import { Row } from '../common';
+import { Money, Row } from '../common';
 import { CategoryTile } from '../ledger/CategoryTile';
 import { RuleSheet } from './RuleSheet';
 
@@ -17,7 +16,6 @@ interface RuleRowProps {
 }
 
 export function RuleRow({ ledger, rule, date = rule.nextDate }: RuleRowProps) {
-  const format = useFormat();
   const category = useCategories(ledger).find(rule.categoryId);
   const { often, next } = useScheduleWords({ ...rule, nextDate: date });
   const [open, setOpen] = useState(false);
@@ -29,8 +27,18 @@ export function RuleRow({ ledger, rule, date = rule.nextDate }: RuleRowProps) {
         title={rule.payee}
         subtitle={`${next} · ${often}`}
         leading={<CategoryTile category={category} />}
-        value={format.money(rule.amount, rule.currency, { signed: true })}
-        valueColor={!rule.active ? 'quiet' : rule.kind === 'income' ? 'positive' : 'text'}
+        trailing={
+          <Money
+            amount={rule.amount}
+            currency={rule.currency}
+            signed
+            variant="body"
+            weight="semibold"
+            fits={11}
+            figures
+            color={!rule.active ? 'quiet' : rule.kind === 'income' ? 'positive' : 'text'}
+          />
+        }
         oneLine
         onPress={() => setOpen(true)}
       />

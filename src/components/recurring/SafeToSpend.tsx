@@ -1,9 +1,34 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Ledger } from '@/domain/ledger/ledger';
+import { GUTTER } from '@/src/constants/theme';
 import { useDayName, useFormat } from '@/src/hooks/common/useFormat';
 import { useOutlook, useSafeWords } from '@/src/hooks/recurring/useOutlook';
-import { IconTile, ListCard, Row, TILE_INSET } from '../common';
+import { HStack, IconTile, ListCard, Text, TILE_INSET, Touchable, VStack } from '../common';
+import type { RowProps } from '../common/Row';
+
+/** Its second line runs under the amount, since it holds an amount too. */
+const OutlookRow = ({ title, subtitle, leading, value, valueColor, testID, onPress }: RowProps) => (
+  <Touchable testID={testID} onPress={onPress}>
+    <HStack gap={12} style={styles.row}>
+      {leading}
+      <VStack grow>
+        <HStack justify="space-between" wrap>
+          <Text weight="medium" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text weight="semibold" color={valueColor} figures>
+            {value}
+          </Text>
+        </HStack>
+        <Text variant="caption" color="quiet">
+          {subtitle}
+        </Text>
+      </VStack>
+    </HStack>
+  </Touchable>
+);
 
 /** For Home. It takes no room until the ledger has a monthly budget or a bill ahead. */
 export function SafeToSpend({ ledger }: { ledger: Ledger }) {
@@ -18,7 +43,7 @@ export function SafeToSpend({ ledger }: { ledger: Ledger }) {
   return (
     <ListCard inset={TILE_INSET}>
       {sum && (
-        <Row
+        <OutlookRow
           testID="safe-to-spend"
           title={t('recurring.safe.title')}
           subtitle={explain(sum)}
@@ -29,7 +54,7 @@ export function SafeToSpend({ ledger }: { ledger: Ledger }) {
         />
       )}
       {next && (
-        <Row
+        <OutlookRow
           testID="next-bill"
           title={t('recurring.upcoming.next', { name: next.rule.payee })}
           subtitle={t('recurring.upcoming.more', {
@@ -38,10 +63,11 @@ export function SafeToSpend({ ledger }: { ledger: Ledger }) {
           })}
           leading={<IconTile icon="calendar" hue="violet" />}
           value={format.money(next.cost, ledger.currency)}
-          oneLine
           onPress={open}
         />
       )}
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: GUTTER, paddingVertical: 8 } });

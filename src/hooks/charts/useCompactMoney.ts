@@ -18,7 +18,7 @@ export function useCompactMoney(currency: string) {
     const [unit, size = 1] = UNITS.find(([, each]) => rounded >= each) ?? [];
     const value = unit ? rounded / size : Math.round(rounded);
     const number = value.toLocaleString(format.locale);
-    return { value, number, short: unit ? t(`netWorth.compact.${unit}`, { number }) : number };
+    return { value, number, short: unit ? t(`common.compact.${unit}`, { number }) : number };
   }
 
   return {

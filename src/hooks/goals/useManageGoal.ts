@@ -6,18 +6,17 @@ import { useCaller } from '../common/useCaller';
 import { useGoBack } from '../common/useGoBack';
 import { useUpgrade } from '../plus/usePlus';
 import { useSync } from '../session/useSession';
-import type { GoalView } from './useGoals';
+import type { GoalAddress } from './useGoals';
 
 /** Finishes, reopens or deletes the goal that a screen shows. */
-export function useManageGoal({ goal, couple }: GoalView) {
+export function useManageGoal({ id: goalId = '', household }: GoalAddress) {
   const { t } = useTranslation();
   const [sync, call, upgrade, goBack] = [useSync(), useCaller(), useUpgrade(), useGoBack()];
   return useAction(
     async (action: 'finish' | 'reopen' | 'delete') => {
       // A contribution that was still on its way would be refused by a goal that is closed.
       await sync.allSent();
-      const householdId = couple?.household.id ?? null;
-      await call(manageGoalCall, { action, householdId, goalId: goal.id });
+      await call(manageGoalCall, { action, householdId: household ?? null, goalId });
       if (action !== 'delete') return;
       goBack();
       feedback.done(t('goals.removed'));

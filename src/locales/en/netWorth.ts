@@ -16,9 +16,8 @@ export const netWorth = {
   chart: 'Net worth by month',
   reading: '{{month}}: {{amount}}',
   firstMonth: 'Your trend starts here, and gains a point each month.',
-  compact: { thousand: '{{number}}k', million: '{{number}}M', billion: '{{number}}B' },
   period: 'Period',
-  periods: { half: '6 months', year: '1 year', all: 'All' },
+  periods: { half: '6 months', year: '1 year', all: 'All time' },
   noRate: 'Not counted until there is an exchange rate: {{names}}.',
   updated: 'Updated: {{date}}',
   groups: {
