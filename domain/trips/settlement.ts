@@ -5,7 +5,7 @@ import { fewestTransfers, type Net, type Transfer } from './transfers';
 
 type Repayments = TripBook['repayments'];
 
-export interface PlannedTransfer extends Transfer {
+interface PlannedTransfer extends Transfer {
   /** The repayment that paid it. */
   repaymentId: string | null;
 }

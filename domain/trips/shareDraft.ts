@@ -15,7 +15,7 @@ export interface ShareDraft {
   parts: Record<string, string>;
 }
 
-export type ShareProblem =
+type ShareProblem =
   | { kind: 'nobody' }
   | { kind: 'unreadable'; placeId: string }
   | { kind: 'short' | 'over'; by: Amount };
