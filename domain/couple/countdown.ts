@@ -17,8 +17,8 @@ export const countdownSchema = z.strictObject({
 export type CountdownFields = z.infer<typeof countdownSchema>;
 export type Countdown = Stored<CountdownFields>;
 
-export interface Occasion {
-  countdown: Countdown;
+export interface Occasion<Fields = CountdownFields> {
+  countdown: Fields;
   day: Day;
   /** Negative once a day that does not repeat has passed. */
   daysToGo: number;
@@ -28,21 +28,26 @@ export interface Occasion {
 
 const yearOf = (day: Day) => Number(day.slice(0, 4));
 
-function nextDay({ date, yearly }: Countdown, today: Day): Day {
+function nextDay({ date, yearly }: CountdownFields, today: Day): Day {
   if (!yearly || date >= today) return date;
   const inYear = (year: number) => dayInMonth(`${year}${date.slice(4, 7)}`, dayOfMonth(date));
   const thisYears = inYear(yearOf(today));
   return thisYears >= today ? thisYears : inYear(yearOf(today) + 1);
 }
 
+export function occasionOf<Fields extends CountdownFields>(
+  countdown: Fields,
+  today: Day,
+): Occasion<Fields> {
+  const day = nextDay(countdown, today);
+  const years = yearOf(day) - yearOf(countdown.date);
+  return { countdown, day, daysToGo: daysBetween(today, day), years };
+}
+
 /** The nearest first, then those that have passed. */
-export const occasionsOf = (countdowns: readonly Countdown[], today: Day): Occasion[] =>
+export const occasionsOf = (countdowns: readonly Countdown[], today: Day) =>
   countdowns
-    .map((countdown) => {
-      const day = nextDay(countdown, today);
-      const years = yearOf(day) - yearOf(countdown.date);
-      return { countdown, day, daysToGo: daysBetween(today, day), years };
-    })
+    .map((countdown) => occasionOf(countdown, today))
     .sort(
       (a, b) =>
         Number(a.daysToGo < 0) - Number(b.daysToGo < 0) ||

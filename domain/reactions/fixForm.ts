@@ -13,16 +13,14 @@ const draftSchema = entryFieldsSchema.pick({ payee: true, date: true, categoryId
 });
 export type FixDraft = z.infer<typeof draftSchema>;
 
-/** Turns the entry as the partner would have it into a suggestion of only what differs. */
+/** Turns the entry as the partner would have it into a suggestion of what differs, or null. */
 export const fixFormSchema = (entry: EntryFacts, mark: DecimalMark) =>
   draftSchema
     .extend({ amount: amountField(entry.currency, mark) })
-    .transform(({ sharing, message, ...draft }, context): Suggestion => {
+    .transform(({ sharing, message, ...draft }, context): Suggestion | null => {
       const wanted = { ...entry, ...draft, ...sharing };
       const changed = changedAspects(entry, wanted);
-      if (changed.length === 0) {
-        context.addIssue({ code: 'custom', path: ['amount'], message: 'nothingChanged' });
-      }
+      if (changed.length === 0) return null;
       if (wanted.split && !splitFits(wanted.split, wanted.amount)) {
         context.addIssue({ code: 'custom', path: ['sharing'], message: 'shareTooLarge' });
       }

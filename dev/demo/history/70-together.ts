@@ -61,7 +61,7 @@ async function addSpace({ maya, theo, household, today }: Demo) {
   await addRecords(theo, household.space, 'countdowns', [
     {
       seat: 'b',
-      title: 'A week in Lisbon',
+      title: 'Weekend by the sea',
       date: addDays(today, 118),
       yearly: false,
       picture: 'plane',

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import type { ActivityEvent } from '@/domain/activity/event';
 import { dayAt } from '@/domain/values/day';
 import { GUTTER } from '@/src/constants/theme';
@@ -10,8 +9,6 @@ import type { Couple } from '@/src/hooks/household/useCouple';
 import { CardSlice, Text, TILE_INSET } from '../common';
 import { EventRow } from './EventRow';
 import { LoggedEntrySheet, RestoreButton } from './LoggedEntry';
-
-const SHOW_WHAT_ARRIVES = { disabled: true };
 
 interface EventListProps {
   couple: Couple;
@@ -63,11 +60,10 @@ export function EventList({ couple, events, readUpTo, footer, onEndReached }: Ev
 
   return (
     <>
-      <FlashList
+      <FlatList
         data={events}
         renderItem={renderItem}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={SHOW_WHAT_ARRIVES}
         ListFooterComponent={footer}
         onEndReached={onEndReached}
         showsVerticalScrollIndicator={false}

@@ -33,9 +33,14 @@ export const EventRow = memo(function EventRow(props: EventRowProps) {
     <HStack testID="event" gap={12} align="flex-start" style={styles.row}>
       <EventMark actor={personIn(couple, event.actor)} what={event.what} />
       <VStack gap={2} justify="center" grow style={styles.words}>
-        <Text variant="secondary" weight={unread ? 'bold' : 'medium'}>
-          {title}
-        </Text>
+        <HStack align="flex-start">
+          <Text variant="secondary" weight={unread ? 'bold' : 'medium'} grow>
+            {title}
+          </Text>
+          <Text variant="caption" color="quiet" style={styles.when}>
+            {dated && day !== today ? dayName(day) : format.time(event.createdAt)}
+          </Text>
+        </HStack>
         <ChangeLines changes={changes} />
         {!!detail && (
           <Text variant="caption" color="quiet">
@@ -43,14 +48,9 @@ export const EventRow = memo(function EventRow(props: EventRowProps) {
           </Text>
         )}
       </VStack>
-      <VStack gap={8} align="flex-end" style={styles.when}>
-        <Text variant="caption" color="quiet">
-          {dated && day !== today ? dayName(day) : format.time(event.createdAt)}
-        </Text>
-        {unread && (
-          <View accessible role="img" aria-label={t('activity.unread')} style={styles.dot} />
-        )}
-      </VStack>
+      {unread && (
+        <View accessible role="img" aria-label={t('activity.unread')} style={styles.dot} />
+      )}
     </HStack>
   );
   return onOpen ? <Touchable onPress={() => onOpen(event)}>{row}</Touchable> : row;
@@ -59,6 +59,14 @@ export const EventRow = memo(function EventRow(props: EventRowProps) {
 const useStyles = themedStyles(({ colors }) => ({
   row: { paddingHorizontal: GUTTER, paddingVertical: 12 },
   words: { minHeight: 40 },
-  when: { paddingTop: 3 },
-  dot: { width: 8, height: 8, borderRadius: RADIUS.round, backgroundColor: colors.accent },
+  when: { paddingTop: 2 },
+  dot: {
+    position: 'absolute',
+    left: 4,
+    top: 28,
+    width: 8,
+    height: 8,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.accent,
+  },
 }));

@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   countdownSchema,
+  occasionOf,
   PICTURES,
   type Countdown,
   type CountdownFields,
@@ -14,6 +15,7 @@ import { useAction } from '@/src/hooks/common/useAction';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { useLeaveGuard } from '@/src/hooks/common/useLeaveGuard';
 import { problemText, useSchemaForm } from '@/src/hooks/common/useSchemaForm';
+import { useToday } from '@/src/hooks/common/useToday';
 import { useCountdownActions } from '@/src/hooks/couple/useCountdowns';
 import type { Couple } from '@/src/hooks/household/useCouple';
 import { useRecord } from '@/src/hooks/records/useRecords';
@@ -35,12 +37,13 @@ import {
   SwitchRow,
 } from '../common';
 import { PICTURE_LOOKS } from './looks';
+import { OccasionCard } from './OccasionCard';
 
 const BLANK = { title: '', date: '', yearly: true, picture: 'rings' } as const;
 
 function CountdownForm({ couple, stored }: { couple: Couple; stored?: Countdown }) {
   const { t } = useTranslation();
-  const [format, actions] = [useFormat(), useCountdownActions(couple)];
+  const [format, today, actions] = [useFormat(), useToday(), useCountdownActions(couple)];
   const [pickingDate, setPickingDate] = useState(false);
   const { control, formState, handleSubmit } = useSchemaForm(
     countdownSchema,
@@ -49,6 +52,8 @@ function CountdownForm({ couple, stored }: { couple: Couple; stored?: Countdown 
   const date = useController({ control, name: 'date' }).field;
   const yearly = useController({ control, name: 'yearly' }).field;
   const picture = useController({ control, name: 'picture' }).field;
+  const draft = useWatch({ control }) as CountdownFields;
+  const title = draft.title || t('couple.countdown.namePlaceholder');
   const guard = useLeaveGuard(formState.isDirty);
   const save = useAction(async (fields: CountdownFields) => {
     await actions.save(fields, stored?.id);
@@ -75,6 +80,7 @@ function CountdownForm({ couple, stored }: { couple: Couple; stored?: Countdown 
         <Button label={t('common.save')} onPress={handleSubmit((fields) => save.run(fields))} />
       }
     >
+      <OccasionCard occasion={occasionOf({ ...draft, title, date: draft.date || today }, today)} />
       <FormField
         control={control}
         name="title"

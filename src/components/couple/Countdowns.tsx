@@ -4,21 +4,43 @@ import {
   useOccasionDay,
   useOccasions,
 } from '@/src/hooks/couple/useCountdowns';
-import type { Couple } from '@/src/hooks/household/useCouple';
-import { Arriving, Avatar, EmptyState, IconTile, ListCard, Row, TILE_INSET } from '../common';
+import { personIn, type Couple } from '@/src/hooks/household/useCouple';
+import {
+  Arriving,
+  Avatar,
+  EmptyState,
+  IconTile,
+  ListCard,
+  Row,
+  Text,
+  TILE_INSET,
+  VStack,
+} from '../common';
 import { PICTURE_LOOKS } from './looks';
+
+function Distance({ days }: { days: number }) {
+  const { t } = useTranslation();
+  const count = Math.abs(days);
+  return (
+    <VStack align="flex-end">
+      <Text variant="section" color={days < 0 ? 'quiet' : 'text'} figures>
+        {count || t('common.today')}
+      </Text>
+      {count > 0 && (
+        <Text variant="caption" color="quiet">
+          {t(`couple.countdown.${days > 0 ? 'days' : 'ago'}`, { count })}
+        </Text>
+      )}
+    </VStack>
+  );
+}
 
 export function Countdowns({ couple }: { couple: Couple }) {
   const { t } = useTranslation();
   const { occasions, arrived } = useOccasions(couple);
   const [{ openForm }, dayOf] = [useCountdownActions(couple), useOccasionDay()];
-  const { me, partner, ledger } = couple;
+  const { me, ledger } = couple;
   if (!arrived) return <Arriving />;
-
-  const distance = (days: number) =>
-    days === 0
-      ? t('common.today')
-      : t(`couple.countdown.${days > 0 ? 'days' : 'ago'}`, { count: Math.abs(days) });
 
   return (
     <ListCard inset={occasions.length > 0 ? TILE_INSET : 0}>
@@ -39,10 +61,12 @@ export function Countdowns({ couple }: { couple: Couple }) {
             leading={<IconTile {...PICTURE_LOOKS[picture]} />}
             title={title}
             subtitle={dayOf(occasion)}
-            value={distance(occasion.daysToGo)}
-            valueColor={occasion.daysToGo < 0 ? 'quiet' : 'text'}
-            trailing={seat === partner.seat && <Avatar {...partner} size={20} />}
-            chevron={editable}
+            trailing={
+              <>
+                <Distance days={occasion.daysToGo} />
+                <Avatar {...personIn(couple, seat)} size={24} />
+              </>
+            }
             onPress={editable ? () => openForm(id) : undefined}
           />
         );

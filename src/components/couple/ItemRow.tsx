@@ -25,14 +25,17 @@ export function ItemRow({ couple, line, onToggle, onOpen }: ItemRowProps) {
   const [{ item, ticks, latest, done }, { partner, ledger }] = [line, couple];
   const theirs = ticks.find(({ seat }) => seat === partner.seat);
   const fresh = useJustChanged(versionOf(theirs)) && latest === theirs;
+  // A disabled Touchable is dimmed, and a past household's list is there to be read.
+  const Checkbox = ledger.archived ? View : Touchable;
 
   return (
     <HStack testID="list-item" gap={0} align="stretch" style={fresh && styles.fresh}>
-      <Touchable
+      <Checkbox
+        accessible
         role="checkbox"
         aria-checked={done}
         aria-disabled={ledger.archived}
-        onPress={ledger.archived ? undefined : onToggle}
+        onPress={onToggle}
         style={styles.main}
       >
         <View style={[styles.tick, done && styles.ticked]}>
@@ -53,7 +56,7 @@ export function ItemRow({ couple, line, onToggle, onOpen }: ItemRowProps) {
             {t('couple.justNow')}
           </Text>
         )}
-      </Touchable>
+      </Checkbox>
       <Touchable
         aria-label={t('couple.more', { text: item.text })}
         onPress={onOpen}

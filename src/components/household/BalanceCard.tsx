@@ -80,7 +80,7 @@ export function BalanceCard({ couple, balances, closing, children }: BalanceCard
         </VStack>
         {closing && (
           <HStack justify="center">
-            <Badge label={t('household.past.closing')} />
+            <Badge tone="accent" icon="lock-closed" label={t('household.past.closing')} />
           </HStack>
         )}
         <RefusalNotice refusal={settle.refusal} />

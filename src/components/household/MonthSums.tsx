@@ -95,7 +95,12 @@ export function MonthSums({ couple, balance }: { couple: Couple; balance: MonthB
         {[me, partner].map((person) => (
           <HStack key={person.seat} gap={4} justify="flex-end" grow>
             <Avatar {...person} size={20} />
-            <Text variant="secondary" weight="semibold" numberOfLines={1}>
+            <Text
+              variant="secondary"
+              weight="semibold"
+              numberOfLines={1}
+              style={person === me && styles.whole}
+            >
               {person === me ? t('common.you') : person.name}
             </Text>
             {divided > 0 && (
@@ -135,5 +140,6 @@ export function MonthSums({ couple, balance }: { couple: Couple; balance: MonthB
 
 const styles = StyleSheet.create({
   label: { width: 72 },
+  whole: { flexShrink: 0 },
   bar: { height: 8, borderRadius: RADIUS.round },
 });

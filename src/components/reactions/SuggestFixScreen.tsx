@@ -14,6 +14,7 @@ import {
   Button,
   ChipRow,
   DateSheet,
+  FieldError,
   FormField,
   Header,
   Labelled,
@@ -43,6 +44,7 @@ function FixForm({ couple, entry: latest }: { couple: Couple; entry: Entry }) {
       header={<Header title={t('reactions.fix.suggest')} closes />}
       footer={
         <>
+          <FieldError message={problemText(form.formState.errors.root)} />
           <RefusalNotice refusal={refusal} />
           <Button label={t('reactions.fix.send')} onPress={submit} />
         </>

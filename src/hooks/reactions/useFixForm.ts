@@ -45,6 +45,8 @@ export function useFixForm({ ledger, me: { seat }, partner }: Couple, entry: Ent
       form.reset({ ...form.getValues(), ...changes }, { keepDefaultValues: true }),
     money: resized(entry, size, ledger.currency) ?? entry,
     refusal: send.refusal,
-    submit: form.handleSubmit((suggestion) => send.run(suggestion)),
+    submit: form.handleSubmit((suggestion) =>
+      suggestion ? send.run(suggestion) : form.setError('root', { message: 'nothingChanged' }),
+    ),
   };
 }

@@ -56,7 +56,7 @@ export const activity = {
     undone_other: '{{who}} undid an import of {{count}} entries',
   },
   membership: {
-    linked: '{{who}} joined, and your household began',
+    linked: '{{who}} joined the household',
     unlinked: '{{who}} unlinked the household',
     consented: '{{who}} agreed to splitting by income',
     withdrew: '{{who}} withdrew from splitting by income',

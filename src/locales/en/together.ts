@@ -12,5 +12,5 @@ export const together = {
   unread: '{{count}} new',
   manyUnread: '{{count}}+ new',
   trips: 'Trips',
-  tripsHint: 'Split travel costs with anyone, in any currency',
+  tripsHint: 'Split travel costs with anyone',
 } as const;
