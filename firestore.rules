@@ -485,7 +485,7 @@ service cloud.firestore {
       return d.keys().hasOnly(envelopeKeys().concat(['entryId', 'seat', 'suggestion', 'answer']))
         && d.entryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
         && d.seat in ['a', 'b']
-        && (d.suggestion == null || d.suggestion.keys().hasOnly(['month', 'currency', 'size', 'payee', 'date', 'categoryId', 'paidBy', 'split', 'message']) && d.suggestion.month.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])') && d.suggestion.currency.matches('[A-Z]{3}') && (d.suggestion.size == null || d.suggestion.size is int && d.suggestion.size >= 1 && d.suggestion.size <= 9999999999999) && (d.suggestion.payee == null || d.suggestion.payee is string && d.suggestion.payee.size() <= 120) && (d.suggestion.date == null || d.suggestion.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')) && (d.suggestion.categoryId == null || d.suggestion.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')) && (d.suggestion.paidBy == null || d.suggestion.paidBy in ['a', 'b', 'joint']) && (d.suggestion.split == null || d.suggestion.split.keys().hasOnly(['mode', 'shareA']) && d.suggestion.split.mode in ['equal', 'percent', 'income', 'exact'] && d.suggestion.split.shareA is int && d.suggestion.split.shareA >= 0 && d.suggestion.split.shareA <= 9999999999999) && d.suggestion.message is string && d.suggestion.message.size() <= 140)
+        && (d.suggestion == null || d.suggestion.keys().hasOnly(['month', 'currency', 'size', 'payee', 'date', 'categoryId', 'paidBy', 'split', 'message']) && d.suggestion.month.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])') && d.suggestion.currency.matches('[A-Z]{3}') && (d.suggestion.size == null || d.suggestion.size is int && d.suggestion.size >= 1 && d.suggestion.size <= 9999999999999) && (d.suggestion.payee == null || d.suggestion.payee is string && d.suggestion.payee.size() <= 120) && (d.suggestion.date == null || d.suggestion.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')) && (d.suggestion.categoryId == null || d.suggestion.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')) && (d.suggestion.paidBy == null || d.suggestion.paidBy in ['a', 'b', 'joint']) && (d.suggestion.split == null || d.suggestion.split.keys().hasOnly(['mode', 'shareA']) && d.suggestion.split.mode in ['equal', 'percent', 'income', 'exact'] && d.suggestion.split.shareA is int && d.suggestion.split.shareA >= 0 && d.suggestion.split.shareA <= 9999999999999) && d.suggestion.message.matches('[\\s\\S]{0,140}'))
         && (d.answer == null || d.answer.keys().hasOnly(['to', 'accepted']) && d.answer.to.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}') && d.answer.accepted is bool);
     }
 
@@ -555,7 +555,7 @@ service cloud.firestore {
         && d.entryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
         && d.seat in ['a', 'b']
         && (d.emoji == null || d.emoji in ['❤️', '👍', '😋', '🎉', '😅', '🤔'])
-        && d.note is string && d.note.size() <= 140;
+        && d.note.matches('[\\s\\S]{0,140}');
     }
 
     function readMarksShape(d) {
