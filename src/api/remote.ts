@@ -1,4 +1,3 @@
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { editHouseholdCall } from '@/domain/household/calls';
 import { writerOf, type Place } from '@/domain/records/collections';
 import type { Edit } from '@/domain/records/edit';
@@ -9,6 +8,7 @@ import type { Day } from '@/domain/values/day';
 import { createCaller } from './calls';
 import { fetchDatedFrom, listenForChanges, type ChangeListener, type Position } from './changes';
 import type { Firebase } from './firebase';
+import { setNetwork } from './network';
 import { writeEdits } from './writeEdits';
 
 /** The server as one account's sync sees it. Every failure is a Refusal. */
@@ -49,7 +49,7 @@ export function createRemote(firebase: Firebase, userId: string): Remote {
     listen: (place, from, listener) => listenForChanges(firestore, userId, place, from, listener),
     fetchDatedFrom: (place, first) => fetchDatedFrom(firestore, place, first),
     serverTime: () => call(serverTimeCall, null),
-    setNetwork: (enabled) => (enabled ? enableNetwork : disableNetwork)(firestore),
+    setNetwork: (enabled) => setNetwork(firestore, enabled),
 
     async send(place, edits) {
       await requireSignIn();

@@ -7,7 +7,7 @@ import {
 } from 'firebase/firestore';
 import { isLogged } from '@/domain/records/collections';
 import { applyEdit, asSuperseded, judgeEdit, type Edit } from '@/domain/records/edit';
-import { fromSnapshot, toDocument, type Envelope } from '@/domain/records/envelope';
+import { fromSnapshot, toDocument, versionOf, type Envelope } from '@/domain/records/envelope';
 import { collectionPath } from '@/domain/records/space';
 import { refusalFrom } from './errors';
 
@@ -22,14 +22,15 @@ interface Outcome {
 async function outcomeOf(edit: Edit, userId: string, read: Reader): Promise<Outcome> {
   const stored = await read(edit);
   const verdict = judgeEdit(stored, edit);
-  if (!stored || verdict === 'apply') {
-    const record = applyEdit(stored, edit, userId);
-    return { record, write: { edit, record } };
+  const isContested = stored && versionOf(stored) !== edit.baseVersion;
+  if (isContested && isLogged(edit) && (verdict === 'apply' || verdict === 'superseded')) {
+    const { write } = await outcomeOf(asSuperseded(edit), userId, read);
+    // An edit that was logged as lost stays lost when it is sent again.
+    if (verdict === 'superseded' || !write) return { record: stored, write };
   }
-  if (verdict === 'superseded' && isLogged(edit)) {
-    return { record: stored, write: (await outcomeOf(asSuperseded(edit), userId, read)).write };
-  }
-  return { record: stored };
+  if (stored && verdict !== 'apply') return { record: stored };
+  const record = applyEdit(stored, edit, userId);
+  return { record, write: { edit, record } };
 }
 
 /**

@@ -1,30 +1,8 @@
-import { mirroredIn, type Place, type RecordOf } from '@/domain/records/collections';
-import { isLive, ONLY } from '@/domain/records/envelope';
-import { hasLeftTrip, isClosed, type Group } from '@/domain/records/groups';
-import { kindOfSpace, ROOT, userSpace, type Space } from '@/domain/records/space';
-import { placeKey, shardKey } from '@/src/store/recordStore';
+import { mirroredIn, type Place } from '@/domain/records/collections';
+import { isClosed, type Group } from '@/domain/records/groups';
+import { placeKey } from '@/src/store/recordStore';
 import { Follower, type FollowerContext } from './follower';
-import type { Mirror } from './mirror';
-
-interface Membership {
-  space: Space;
-  group?: Group;
-}
-
-function membershipsOf(mirror: Mirror, userId: string): Membership[] {
-  const own = userSpace(userId);
-  const standing = mirror.table(shardKey({ space: own, collection: 'standing' }))?.get(ONLY) as
-    RecordOf<'standing'> | undefined;
-  const shared = mirroredIn(ROOT)
-    .flatMap((place) => {
-      const groups = (mirror.table(shardKey(place))?.all() ?? []) as Group[];
-      return groups
-        .filter(isLive)
-        .map((group) => ({ space: `${place.collection}/${group.id}` as Space, group }));
-    })
-    .filter(({ space, group }) => kindOfSpace(space) !== 'trips' || !hasLeftTrip(group, standing));
-  return [{ space: own }, { space: ROOT }, ...shared];
-}
+import { forgetLeftTrips, membershipsOf } from './memberships';
 
 /** Follows every place that the account belongs to, and forgets those it has left. */
 export class Followers {
@@ -72,6 +50,7 @@ export class Followers {
       // What a failed removal leaves has no cursor, and is removed at the next start.
       mirror.reset(place).catch(() => undefined);
     }
+    void forgetLeftTrips(mirror, this.userId);
     this.context.onHealthChanged();
   }
 

@@ -8,6 +8,8 @@ export class Model {
 
   /** No test clock is within an hour of the truth, so "now" stands for any server time. */
   deliver(edit: Edit) {
+    // A shared edit is judged once. A private one that lost leaves no trace, and is judged again.
+    if (this.delivered.has(edit.id) && edit.space.startsWith('households/')) return;
     this.delivered.set(edit.id, edit);
     const held = this.winners.get(edit.recordId);
     const wins =
