@@ -1,89 +1,49 @@
+import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import type { Hue } from '@/domain/ledger/category';
 import type { Ledger } from '@/domain/ledger/ledger';
-import { sumOf, type Amount } from '@/domain/values/money';
-import { useFormat } from '@/src/hooks/common/useFormat';
-import { useTheme } from '@/src/hooks/common/useTheme';
-import { useCategories } from '@/src/hooks/ledger/useCategories';
-import { useBudgetMonth, useTotals } from '@/src/hooks/ledger/useTotals';
-import { Card, HStack, Money, Ring, Text, VStack } from '../common';
+import { useBudgetStanding } from '@/src/hooks/budgets/useBudgetStanding';
+import { themedStyles } from '@/src/hooks/common/useTheme';
+import { useBudgetMonth } from '@/src/hooks/ledger/useTotals';
+import { useSummaries } from '@/src/hooks/records/useRecords';
+import { HStack, Icon, IconTile, ListCard, Row, Text, Touchable } from '../common';
+import { DonutPanel } from '../insights/DonutPanel';
 
-const MOST_SLICES = 6;
-
-interface Slice {
-  name: string;
-  hue: Hue;
-  amount: Amount;
-}
-
+/** This month by category, and the way to Insights, which stays while a new month is still empty. */
 export function CategoryDonut({ ledger }: { ledger: Ledger }) {
   const { t } = useTranslation();
-  const [{ hues }, format, categories] = [useTheme(), useFormat(), useCategories(ledger)];
-  const month = useBudgetMonth(ledger);
-  const { spent, spentByCategory } = useTotals(ledger, month.range);
+  const [router, styles, summaries] = [useRouter(), useStyles(), useSummaries(ledger.space)];
+  const [{ spent, categories }, { name }] = [useBudgetStanding(ledger), useBudgetMonth(ledger)];
+  const open = () => router.navigate({ pathname: '/insights', params: { ledger: ledger.id } });
 
-  const slices = categories.list
-    .map(({ id, name, hue }): Slice => ({ name, hue, amount: spentByCategory.get(id) ?? 0 }))
-    .filter(({ amount }) => amount !== 0)
-    .sort((a, b) => b.amount - a.amount);
-  if (slices.length > MOST_SLICES) {
-    const amount = sumOf(slices.splice(MOST_SLICES - 1), (slice) => slice.amount);
-    slices.push({ name: t('home.everythingElse'), hue: 'slate', amount });
-  }
-  // A category whose refunds outweigh its spending is listed, and has no arc.
-  const drawn = sumOf(slices, ({ amount }) => Math.max(0, amount));
-  if (drawn === 0) return null;
-
-  return (
-    <Card tinted style={styles.card}>
-      <Ring
-        size={120}
-        thickness={14}
-        arcs={slices.map(({ amount, hue }) => ({
-          fraction: amount / drawn,
-          tint: hues[hue].solid,
-        }))}
-      >
-        <Text variant="caption" color="quiet" align="center" style={styles.period}>
-          {month.name}
-        </Text>
-        <Money
-          amount={spent}
-          currency={ledger.currency}
-          variant="secondary"
-          weight="bold"
-          fits={10}
-          maxFontSizeMultiplier={1}
-        />
-      </Ring>
-      <VStack gap={4} style={styles.legend}>
-        {slices.map(({ name, hue, amount }, index) => (
-          <HStack key={index} accessible>
-            <View style={[styles.dot, { backgroundColor: hues[hue].solid }]} />
-            <Text variant="caption" weight="medium" numberOfLines={1} grow>
-              {name}
+  if (categories.some((each) => each.spent > 0)) {
+    return (
+      <Touchable testID="donut" onPress={open}>
+        <DonutPanel {...{ name, spent, categories }} currency={ledger.currency}>
+          <HStack style={styles.link}>
+            <Icon name="stats-chart" size={16} color="accent" />
+            <Text variant="secondary" weight="semibold" color="accent" grow>
+              {t('insights.open')}
             </Text>
-            <Text variant="caption" weight="semibold" figures>
-              {format.money(amount, ledger.currency)}
-            </Text>
+            <Icon name="chevron-forward" size={16} color="accent" />
           </HStack>
-        ))}
-      </VStack>
-    </Card>
+        </DonutPanel>
+      </Touchable>
+    );
+  }
+  if (!Object.values(summaries).some(({ ledgers }) => ledgers[ledger.id])) return null;
+  return (
+    <ListCard>
+      <Row
+        leading={<IconTile icon="stats-chart" />}
+        title={t('insights.open')}
+        subtitle={t('insights.openHint')}
+        chevron
+        onPress={open}
+      />
+    </ListCard>
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: 20,
-    paddingVertical: 12,
-  },
-  period: { maxWidth: 80 },
-  legend: { flexGrow: 1, flexBasis: 160 },
-  dot: { width: 8, height: 8, borderRadius: 4 },
-});
+const useStyles = themedStyles(({ colors }) => ({
+  link: { paddingTop: 10, borderTopWidth: 1, borderTopColor: colors.tintBorder },
+}));

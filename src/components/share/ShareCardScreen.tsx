@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/src/constants/theme';
@@ -11,6 +12,8 @@ interface ShareCardScreenProps<Content> {
   fileName: string;
   /** Everything that the card says, for a screen reader. */
   description: string;
+  /** Choices about what the card shows, above it. */
+  children?: ReactNode;
 }
 
 /** Shows a card exactly as it will be sent, and opens the share sheet. */
@@ -18,6 +21,7 @@ export function ShareCardScreen<Content>({
   design,
   fileName,
   description,
+  children,
 }: ShareCardScreenProps<Content>) {
   const { t } = useTranslation();
   const { card, failed, retry, share } = useShareCard(design, fileName);
@@ -37,6 +41,7 @@ export function ShareCardScreen<Content>({
         </>
       }
     >
+      {children}
       {card ? (
         <>
           <View testID="share-card" accessible focusable role="img" aria-label={description}>
