@@ -20,7 +20,8 @@ function stringChecks(value: string, { pattern, minLength, maxLength }: Schema) 
   if (!pattern && maxLength === undefined) throw new Error(`${value} needs a maximum length`);
   return [
     pattern ? `${value}.matches(${quote(unanchored(pattern))})` : `${value} is string`,
-    ...bounds(`${value}.size()`, minLength, maxLength),
+    // Schemas count characters, and rules count an emoji as two.
+    ...bounds(`${value}.size()`, minLength, maxLength && maxLength * 2),
   ];
 }
 

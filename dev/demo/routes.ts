@@ -1,5 +1,5 @@
 import { isLive } from '@/domain/records/envelope';
-import { monthOf } from '@/domain/values/day';
+import { dayAt, monthOf } from '@/domain/values/day';
 import { readStanding } from '@/functions/src/account/standing';
 import { records } from '@/functions/src/platform/records';
 import type { Person, SeededLedger } from '../seed/people';
@@ -9,6 +9,7 @@ const PLAIN = `
   /templates /merchant-rules /shortcuts /ledgers /ledgers/new /ledgers/personal
   /ledgers/personal/entries /categories /categories/edit /goal-form /net-worth-account /countdown
   /trips /trips/new /together/household /together/activity /together/entries /nowhere
+  /import /export /review /review/card
 `;
 
 /** A link to every screen behind the sign-in, onto whatever records a person has. */
@@ -20,6 +21,7 @@ export async function linksFor(person: Person, household?: SeededLedger): Promis
     all.orderBy('date', 'desc').limit(200),
   );
   const partners = entries.filter(isLive).find(({ ownerId }) => ownerId !== person.id);
+  const month = monthOf(dayAt(Date.now()));
   const each = (path: string, values: string) => values.split(' ').map((value) => path + value);
 
   return [
@@ -27,6 +29,8 @@ export async function linksFor(person: Person, household?: SeededLedger): Promis
     ...each('/plan?section=', 'budgets goals recurring netWorth'),
     ...each('/together/space?tab=', household ? 'shopping todo countdowns wishlist' : 'shopping'),
     ...each(`/trips/${trip}`, trip ? ' /expense /contribution /repayment /settlement /card' : ''),
+    `/insights?ledger=${ledger}`,
+    `/insights/entries?ledger=${ledger}&range=${month}-01_${month}-28`,
     `/upcoming?ledger=${ledger}`,
     `/recurring-rule?ledger=${ledger}`,
     `/goal?id=${goal?.id}`,

@@ -77,7 +77,11 @@ export function createFormat(locale: string) {
     month: (month: Month, today: Day) =>
       day(`${month}-01`, month.slice(0, 4) === today.slice(0, 4) ? 'month' : 'monthAndYear'),
 
-    range: ({ first, last }: DayRange) => `${day(first, 'short')} – ${day(last, 'short')}`,
+    /** Given today, it names the year of a range that lies outside this one. */
+    range({ first, last }: DayRange, today: Day = last) {
+      const isThisYear = [first, last].some((end) => end.slice(0, 4) === today.slice(0, 4));
+      return `${day(first, 'short')} – ${day(last, isThisYear ? 'short' : 'dated')}`;
+    },
 
     time: (instant: number) => dates('time').format(instant),
   };

@@ -54,7 +54,7 @@ it.each([
 it('takes the fullest entry that the form allows, and an edit of it', async () => {
   const { owner, household } = await addWorld();
   const sample = entryIn(owner, household, {
-    note: '寿'.repeat(MAX_NOTE_LENGTH - 2) + '🍣',
+    note: '🍣'.repeat(MAX_NOTE_LENGTH),
     currency: 'JPY',
     rateDate: '2027-01-30',
     rateSource: 'table',

@@ -4,9 +4,8 @@ import type { ActivityEvent } from '@/domain/activity/event';
 import { dayAt } from '@/domain/values/day';
 import { GUTTER } from '@/src/constants/theme';
 import { isUnread } from '@/src/hooks/activity/useActivity';
-import { useDayName } from '@/src/hooks/common/useFormat';
 import type { Couple } from '@/src/hooks/household/useCouple';
-import { CardSlice, Text, TILE_INSET } from '../common';
+import { CardSlice, DayHeading, TILE_INSET } from '../common';
 import { EventRow } from './EventRow';
 import { LoggedEntrySheet, RestoreButton } from './LoggedEntry';
 
@@ -20,7 +19,6 @@ interface EventListProps {
 }
 
 export function EventList({ couple, events, readUpTo, footer, onEndReached }: EventListProps) {
-  const dayName = useDayName();
   const [open, setOpen] = useState<ActivityEvent | null>(null);
   const { ledger, me } = couple;
 
@@ -32,17 +30,7 @@ export function EventList({ couple, events, readUpTo, footer, onEndReached }: Ev
     const mayUndo = actor === me.seat && !ledger.archived;
     return (
       <>
-        {first && (
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="secondary"
-            weight="semibold"
-            style={styles.day}
-          >
-            {dayName(day, 'weekday')}
-          </Text>
-        )}
+        {first && <DayHeading day={day} />}
         <CardSlice first={first} last={!sharesDay(events[index + 1])} inset={TILE_INSET}>
           <EventRow
             couple={couple}
@@ -78,5 +66,4 @@ export function EventList({ couple, events, readUpTo, footer, onEndReached }: Ev
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
-  day: { paddingTop: 12, paddingBottom: 6 },
 });

@@ -5,6 +5,7 @@ export { Card, CardSlice, Divider, ListCard } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { CodeBoxes, CodeField } from './CodeField';
 export { DateSheet } from './DateSheet';
+export { DayHeading } from './DayHeading';
 export { Dialog, LeaveDialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { Fab, FAB_CLEARANCE } from './Fab';

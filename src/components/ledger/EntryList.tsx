@@ -7,9 +7,9 @@ import type { Day } from '@/domain/values/day';
 import { groupBy } from '@/domain/values/lists';
 import { negate, sumOf, type Amount } from '@/domain/values/money';
 import { GUTTER } from '@/src/constants/theme';
-import { useDayName, useFormat } from '@/src/hooks/common/useFormat';
+import { useFormat } from '@/src/hooks/common/useFormat';
 import { useEntryActions } from '@/src/hooks/ledger/useEntryActions';
-import { CardSlice, FAB_CLEARANCE, HStack, SwipeRow, Text, TILE_INSET } from '../common';
+import { CardSlice, DayHeading, FAB_CLEARANCE, SwipeRow, TILE_INSET } from '../common';
 import { EntryRow, type EntryRowProps } from './EntryRow';
 import { EntrySheet } from './EntrySheet';
 
@@ -29,30 +29,6 @@ const itemsOf = (entries: readonly Entry[]): Item[] =>
       last: index === ofDay.length - 1,
     })),
   ]);
-
-const DayHeading = memo(function DayHeading({
-  day,
-  spent,
-  currency,
-}: {
-  day: Day;
-  spent: Amount;
-  currency: string;
-}) {
-  const [dayName, format] = [useDayName(), useFormat()];
-  return (
-    <HStack testID="day-heading" style={styles.day}>
-      <Text role="heading" aria-level={2} variant="secondary" weight="semibold" grow>
-        {dayName(day, 'weekday')}
-      </Text>
-      {spent !== 0 && (
-        <Text variant="secondary" color="quiet" figures>
-          {format.money(negate(spent), currency, { signed: true })}
-        </Text>
-      )}
-    </HStack>
-  );
-});
 
 const SwipeableEntry = memo(function SwipeableEntry({ ledger, entry, onOpen }: EntryRowProps) {
   const { t } = useTranslation();
@@ -91,6 +67,7 @@ interface EntryListProps {
 
 /** Entries by day. It scrolls by itself, so its Screen must be `fixed`. */
 export function EntryList({ ledger, entries, header, empty }: EntryListProps) {
+  const format = useFormat();
   const items = useMemo(() => itemsOf(entries), [entries]);
   const [openId, setOpenId] = useState<string | null>(null);
   const open = openId && entries.find(({ id }) => id === openId);
@@ -98,13 +75,20 @@ export function EntryList({ ledger, entries, header, empty }: EntryListProps) {
   const renderItem = useCallback(
     ({ item }: { item: Item }) =>
       item.type === 'day' ? (
-        <DayHeading day={item.day} spent={item.spent} currency={ledger.currency} />
+        <DayHeading
+          day={item.day}
+          total={
+            item.spent === 0
+              ? undefined
+              : format.money(negate(item.spent), ledger.currency, { signed: true })
+          }
+        />
       ) : (
         <CardSlice first={item.first} last={item.last} inset={TILE_INSET}>
           <SwipeableEntry ledger={ledger} entry={item.entry} onOpen={setOpenId} />
         </CardSlice>
       ),
-    [ledger],
+    [ledger, format],
   );
 
   return (
@@ -127,5 +111,4 @@ export function EntryList({ ledger, entries, header, empty }: EntryListProps) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingBottom: FAB_CLEARANCE },
-  day: { paddingTop: 12, paddingBottom: 6 },
 });

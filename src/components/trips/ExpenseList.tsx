@@ -3,17 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { latestFirst, type TripExpense } from '@/domain/trips/records';
 import { GUTTER } from '@/src/constants/theme';
-import { useDayName } from '@/src/hooks/common/useFormat';
 import type { TripView } from '@/src/hooks/trips/useTripView';
 import { joinFacts } from '@/src/hooks/trips/useTripWords';
 import {
   Avatar,
   CardSlice,
+  DayHeading,
   EmptyState,
   FAB_CLEARANCE,
   IconTile,
   Row,
-  Text,
   TILE_INSET,
 } from '../common';
 import { ExpenseSheet } from './ExpenseSheet';
@@ -63,7 +62,6 @@ function ExpenseRow({
 /** Expenses by day. It scrolls by itself, so its Screen must be `fixed`. */
 export function ExpenseList({ view, header }: { view: TripView; header: ReactElement }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'trips.expense' });
-  const dayName = useDayName();
   const [openId, setOpenId] = useState<string | null>(null);
   const open = view.expenses.find(({ id }) => id === openId);
   const rows = useMemo(
@@ -83,17 +81,7 @@ export function ExpenseList({ view, header }: { view: TripView; header: ReactEle
         keyExtractor={({ expense }) => expense.id}
         renderItem={({ item: { expense, first, last } }) => (
           <>
-            {first && (
-              <Text
-                role="heading"
-                aria-level={2}
-                variant="secondary"
-                weight="semibold"
-                style={styles.day}
-              >
-                {dayName(expense.date, 'weekday')}
-              </Text>
-            )}
+            {first && <DayHeading day={expense.date} />}
             <CardSlice first={first} last={last} inset={TILE_INSET}>
               <ExpenseRow view={view} expense={expense} onPress={() => setOpenId(expense.id)} />
             </CardSlice>
@@ -118,5 +106,4 @@ export function ExpenseList({ view, header }: { view: TripView; header: ReactEle
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: FAB_CLEARANCE },
-  day: { paddingTop: 12, paddingBottom: 6 },
 });

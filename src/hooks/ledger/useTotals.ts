@@ -24,7 +24,7 @@ export function useBudgetMonth({ monthStartDay }: Ledger, chosen?: Month | null)
     const current = budgetMonthOf(today, { monthStartDay });
     const month = chosen ?? current;
     const range = budgetMonthRange(month, { monthStartDay });
-    const name = monthStartDay === 1 ? format.month(month, today) : format.range(range);
+    const name = monthStartDay === 1 ? format.month(month, today) : format.range(range, today);
     return { month, current, range, name };
   }, [today, format, chosen, monthStartDay]);
 }
