@@ -11,10 +11,17 @@ const timeLimitFor = (batch: Queued[]) => 20 * SECOND + batch.length * 250;
 
 const PASSING: RefusalReason[] = ['offline', 'signedOut', 'unexpected'];
 
+/** It depends on no earlier edit, so it need not wait behind a long import. */
+const isNewTypedEntry = ({ edit }: Queued) =>
+  edit.collection === 'entries' && edit.baseVersion === null && !edit.yields;
+
 /** The edits at the head of the queue that were made together, in one place. */
 function nextBatch(waiting: Queued[], size: number): Queued[] {
   const [first] = waiting;
   if (!first) return [];
+  const urgent = first.edit.yields && waiting.find(isNewTypedEntry);
+  if (urgent) return [urgent];
+
   const recordIds = new Set<string>();
   const candidates = waiting.slice(0, size);
   const end = candidates.findIndex(({ edit }) => {

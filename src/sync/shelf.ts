@@ -6,7 +6,7 @@ const FORMAT_VERSION = 1;
 
 type Section = 'outbox' | 'records' | 'summaries' | 'cursors' | 'local';
 
-export const accountPrefix = (userId: string) => `v${FORMAT_VERSION}|${userId}|`;
+const accountPrefix = (userId: string) => `v${FORMAT_VERSION}|${userId}|`;
 
 function parse(text: string | null): unknown {
   try {

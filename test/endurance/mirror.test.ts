@@ -152,6 +152,19 @@ it('steps over one refused edit in a batch, which then counts in no sum', async 
   await holds(sync, maya.space, 8);
 });
 
+it('sends a typed entry ahead of rows that are being imported', async () => {
+  const maya = await addPerson('Maya');
+  const sync = await (await addDevice(maya)).open({ connected: false });
+  const fields = entryFields(maya, maya.personal, { cost: '1' });
+  await sync.commit(times(3, (index) => creating(maya.space, 'entries', `row${index}`, fields)));
+  await sync.commit(saving(maya.space, 'entries', 'typed', fields));
+  await sync.setConnected(true);
+  await sync.allSent();
+
+  const arrived = await records(maya.space, 'entries').list((all) => all.orderBy('syncedAt'));
+  expect(arrived.map(({ id }) => id)).toEqual(['typed', 'row0', 'row1', 'row2']);
+});
+
 it('refuses nothing when two devices write one entry at the same moment', async () => {
   const maya = await addPerson('Maya');
   const [entry] = await addEntries(maya, maya.personal, [{ cost: '5' }]);
