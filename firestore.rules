@@ -416,7 +416,7 @@ service cloud.firestore {
     function accountsShape(d) {
       return d.keys().hasOnly(envelopeKeys().concat(['type', 'name', 'balance', 'currency', 'typedRate']))
         && d.type in ['investment', 'bank', 'cash', 'creditCard', 'loan']
-        && d.name is string && d.name.size() >= 1 && d.name.size() <= 40
+        && d.name is string && d.name.size() >= 1 && d.name.size() <= 80
         && d.balance is int && d.balance >= -9999999999999 && d.balance <= 9999999999999
         && d.currency.matches('[A-Z]{3}')
         && (d.typedRate == null || d.typedRate.keys().hasOnly(['to', 'rate']) && d.typedRate.to.matches('[A-Z]{3}') && d.typedRate.rate.matches('[0-9]{1,14}([.][0-9]{1,20})?'));
@@ -434,7 +434,7 @@ service cloud.firestore {
     function categoriesShape(d) {
       return d.keys().hasOnly(envelopeKeys().concat(['ledgerId', 'name', 'icon', 'hue', 'order', 'forIncome', 'mergedInto']))
         && d.ledgerId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
-        && d.name is string && d.name.size() >= 1 && d.name.size() <= 40
+        && d.name is string && d.name.size() >= 1 && d.name.size() <= 80
         && d.icon.matches('[a-z0-9-]{1,40}')
         && d.hue in ['blue', 'green', 'coral', 'amber', 'teal', 'violet', 'pink', 'slate']
         && d.order is int && d.order >= 0 && d.order <= 1000000
@@ -447,14 +447,14 @@ service cloud.firestore {
         && d.goalId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
         && d.amount is int && d.amount >= -9999999999999 && d.amount <= 9999999999999
         && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
-        && d.note is string && d.note.size() <= 140
+        && d.note is string && d.note.size() <= 280
         && (d.seat == null || d.seat in ['a', 'b']);
     }
 
     function countdownsShape(d) {
       return d.keys().hasOnly(envelopeKeys().concat(['seat', 'title', 'date', 'yearly', 'picture']))
         && d.seat in ['a', 'b']
-        && d.title is string && d.title.size() >= 1 && d.title.size() <= 40
+        && d.title is string && d.title.size() >= 1 && d.title.size() <= 80
         && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
         && d.yearly is bool
         && d.picture in ['rings', 'balloons', 'plane'];
@@ -471,27 +471,27 @@ service cloud.firestore {
         && d.ledgerId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
         && d.kind in ['expense', 'refund', 'income', 'transfer']
         && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
-        && d.payee is string && d.payee.size() <= 120
+        && d.payee is string && d.payee.size() <= 240
         && d.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
-        && d.note is string && d.note.size() <= 500
+        && d.note is string && d.note.size() <= 1000
         && (d.paidBy == null || d.paidBy in ['a', 'b', 'joint'])
         && (d.split == null || d.split.keys().hasOnly(['mode', 'shareA']) && d.split.mode in ['equal', 'percent', 'income', 'exact'] && d.split.shareA is int && d.split.shareA >= 0 && d.split.shareA <= 9999999999999)
         && (d.recurringId == null || d.recurringId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
         && (d.importId == null || d.importId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
-        && (d.receiptPath == null || d.receiptPath is string && d.receiptPath.size() <= 200);
+        && (d.receiptPath == null || d.receiptPath is string && d.receiptPath.size() <= 400);
     }
 
     function fixesShape(d) {
       return d.keys().hasOnly(envelopeKeys().concat(['entryId', 'seat', 'suggestion', 'answer']))
         && d.entryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
         && d.seat in ['a', 'b']
-        && (d.suggestion == null || d.suggestion.keys().hasOnly(['month', 'currency', 'size', 'payee', 'date', 'categoryId', 'paidBy', 'split', 'message']) && d.suggestion.month.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])') && d.suggestion.currency.matches('[A-Z]{3}') && (d.suggestion.size == null || d.suggestion.size is int && d.suggestion.size >= 1 && d.suggestion.size <= 9999999999999) && (d.suggestion.payee == null || d.suggestion.payee is string && d.suggestion.payee.size() <= 120) && (d.suggestion.date == null || d.suggestion.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')) && (d.suggestion.categoryId == null || d.suggestion.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')) && (d.suggestion.paidBy == null || d.suggestion.paidBy in ['a', 'b', 'joint']) && (d.suggestion.split == null || d.suggestion.split.keys().hasOnly(['mode', 'shareA']) && d.suggestion.split.mode in ['equal', 'percent', 'income', 'exact'] && d.suggestion.split.shareA is int && d.suggestion.split.shareA >= 0 && d.suggestion.split.shareA <= 9999999999999) && d.suggestion.message.matches('[\\s\\S]{0,140}'))
+        && (d.suggestion == null || d.suggestion.keys().hasOnly(['month', 'currency', 'size', 'payee', 'date', 'categoryId', 'paidBy', 'split', 'message']) && d.suggestion.month.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])') && d.suggestion.currency.matches('[A-Z]{3}') && (d.suggestion.size == null || d.suggestion.size is int && d.suggestion.size >= 1 && d.suggestion.size <= 9999999999999) && (d.suggestion.payee == null || d.suggestion.payee is string && d.suggestion.payee.size() <= 240) && (d.suggestion.date == null || d.suggestion.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')) && (d.suggestion.categoryId == null || d.suggestion.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')) && (d.suggestion.paidBy == null || d.suggestion.paidBy in ['a', 'b', 'joint']) && (d.suggestion.split == null || d.suggestion.split.keys().hasOnly(['mode', 'shareA']) && d.suggestion.split.mode in ['equal', 'percent', 'income', 'exact'] && d.suggestion.split.shareA is int && d.suggestion.split.shareA >= 0 && d.suggestion.split.shareA <= 9999999999999) && d.suggestion.message.matches('[\\s\\S]{0,140}'))
         && (d.answer == null || d.answer.keys().hasOnly(['to', 'accepted']) && d.answer.to.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}') && d.answer.accepted is bool);
     }
 
     function goalsShape(d) {
       return d.keys().hasOnly(envelopeKeys().concat(['name', 'icon', 'hue', 'target', 'currency', 'dueDate', 'status']))
-        && d.name is string && d.name.size() >= 1 && d.name.size() <= 40
+        && d.name is string && d.name.size() >= 1 && d.name.size() <= 80
         && d.icon.matches('[a-z0-9-]{1,40}')
         && d.hue in ['blue', 'green', 'coral', 'amber', 'teal', 'violet', 'pink', 'slate']
         && d.target is int && d.target >= 1 && d.target <= 9999999999999
@@ -503,9 +503,9 @@ service cloud.firestore {
     function ledgersShape(d) {
       return d.keys().hasOnly(envelopeKeys().concat(['kind', 'name', 'currency', 'timeZone', 'monthStartDay', 'archived']))
         && d.kind in ['personal', 'sub']
-        && d.name is string && d.name.size() <= 40
+        && d.name is string && d.name.size() <= 80
         && d.currency.matches('[A-Z]{3}')
-        && d.timeZone is string && d.timeZone.size() >= 1 && d.timeZone.size() <= 64
+        && d.timeZone is string && d.timeZone.size() >= 1 && d.timeZone.size() <= 128
         && d.monthStartDay is int && d.monthStartDay >= 1 && d.monthStartDay <= 31
         && d.archived is bool;
     }
@@ -514,7 +514,7 @@ service cloud.firestore {
       return d.keys().hasOnly(envelopeKeys().concat(['list', 'seat', 'text', 'price', 'order', 'date']))
         && d.list in ['shopping', 'todo', 'wishlist']
         && d.seat in ['a', 'b']
-        && d.text is string && d.text.size() >= 1 && d.text.size() <= 120
+        && d.text is string && d.text.size() >= 1 && d.text.size() <= 240
         && (d.price == null || d.price is int && d.price >= 1 && d.price <= 9999999999999)
         && d.order is int && d.order >= 0
         && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
@@ -522,9 +522,9 @@ service cloud.firestore {
 
     function merchantRulesShape(d) {
       return d.keys().hasOnly(envelopeKeys().concat(['match', 'categoryId', 'categoryName', 'order']))
-        && d.match is string && d.match.size() >= 1 && d.match.size() <= 120
+        && d.match is string && d.match.size() >= 1 && d.match.size() <= 240
         && d.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
-        && d.categoryName is string && d.categoryName.size() >= 1 && d.categoryName.size() <= 40
+        && d.categoryName is string && d.categoryName.size() >= 1 && d.categoryName.size() <= 80
         && d.order is int && d.order >= 0 && d.order <= 1000000;
     }
 
@@ -542,7 +542,7 @@ service cloud.firestore {
 
     function profileShape(d) {
       return d.keys().hasOnly(envelopeKeys().concat(['displayName', 'homeCurrency', 'monthlyIncome', 'biometric', 'maskWidget', 'billReminders']))
-        && d.displayName is string && d.displayName.size() >= 1 && d.displayName.size() <= 40
+        && d.displayName is string && d.displayName.size() >= 1 && d.displayName.size() <= 80
         && d.homeCurrency.matches('[A-Z]{3}')
         && (d.monthlyIncome == null || d.monthlyIncome.keys().hasOnly(['amount', 'currency']) && d.monthlyIncome.amount is int && d.monthlyIncome.amount >= 0 && d.monthlyIncome.amount <= 9999999999999 && d.monthlyIncome.currency.matches('[A-Z]{3}'))
         && d.biometric is bool
@@ -576,7 +576,7 @@ service cloud.firestore {
         && (d.paidBy == null || d.paidBy in ['a', 'b', 'joint'])
         && (d.split == null || d.split.keys().hasOnly(['mode', 'shareA']) && d.split.mode in ['equal', 'percent', 'income', 'exact'] && d.split.shareA is int && d.split.shareA >= 0 && d.split.shareA <= 9999999999999)
         && d.kind in ['expense', 'income']
-        && d.payee is string && d.payee.size() >= 1 && d.payee.size() <= 120
+        && d.payee is string && d.payee.size() >= 1 && d.payee.size() <= 240
         && d.interval in ['weekly', 'fortnightly', 'monthly', 'yearly']
         && d.anchorDay is int && d.anchorDay >= 1 && d.anchorDay <= 31
         && d.nextDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
@@ -616,14 +616,14 @@ service cloud.firestore {
         && d.ledgerId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
         && d.kind in ['expense', 'refund', 'income', 'transfer']
         && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
-        && d.payee is string && d.payee.size() <= 120
+        && d.payee is string && d.payee.size() <= 240
         && d.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
-        && d.note is string && d.note.size() <= 500
+        && d.note is string && d.note.size() <= 1000
         && (d.paidBy == null || d.paidBy in ['a', 'b', 'joint'])
         && (d.split == null || d.split.keys().hasOnly(['mode', 'shareA']) && d.split.mode in ['equal', 'percent', 'income', 'exact'] && d.split.shareA is int && d.split.shareA >= 0 && d.split.shareA <= 9999999999999)
         && (d.recurringId == null || d.recurringId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
         && (d.importId == null || d.importId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
-        && (d.receiptPath == null || d.receiptPath is string && d.receiptPath.size() <= 200)
+        && (d.receiptPath == null || d.receiptPath is string && d.receiptPath.size() <= 400)
         && d.entryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}');
     }
 
@@ -633,10 +633,10 @@ service cloud.firestore {
         && d.kind in ['expense', 'refund', 'income', 'transfer']
         && d.currency.matches('[A-Z]{3}')
         && d.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
-        && d.payee is string && d.payee.size() <= 120
+        && d.payee is string && d.payee.size() <= 240
         && (d.paidBy == null || d.paidBy in ['a', 'b', 'joint'])
         && (d.split == null || d.split.keys().hasOnly(['mode', 'shareA']) && d.split.mode in ['equal', 'percent', 'income', 'exact'] && d.split.shareA is int && d.split.shareA >= 0 && d.split.shareA <= 9999999999999)
-        && d.label is string && d.label.size() >= 1 && d.label.size() <= 40
+        && d.label is string && d.label.size() >= 1 && d.label.size() <= 80
         && (d.amount == null || d.amount is int && d.amount >= 1 && d.amount <= 9999999999999);
     }
 
@@ -658,7 +658,7 @@ service cloud.firestore {
         && (d.rateDate == null || d.rateDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
         && d.rateSource in ['same', 'table', 'pending', 'typed', 'charged']
         && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
-        && d.title is string && d.title.size() <= 80
+        && d.title is string && d.title.size() <= 160
         && (d.payer == null || d.payer.matches('p[0-9]{3}'))
         && d.participants is list && d.participants.size() >= 1 && d.participants.size() <= 50 && d.participants.join(' ').matches('((p[0-9]{3})( (p[0-9]{3}))*)?') && d.participants.join('').matches('[^ ]*')
         && d.shareMode in ['equal', 'weighted', 'exact']
