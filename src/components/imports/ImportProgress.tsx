@@ -9,7 +9,7 @@ export function ImportProgress() {
   const [progress, offline] = [useImportProgress(), useOffline()];
   if (!progress) return null;
   return (
-    <Card tinted accessible gap={8} testID="import-progress">
+    <Card accessible gap={8} testID="import-progress">
       <HStack>
         <Text variant="secondary" weight="medium" grow>
           {t(offline ? 'paused' : 'sending')}

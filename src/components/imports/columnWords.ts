@@ -18,7 +18,8 @@ export const columnSummary = (table: Table, roles: Roles): string =>
       role && (role === 'date' || MONEY_ROLES.includes(role))
         ? t('imports.columns.holds', {
             role: t(`csv.role.${role}`),
-            column: quoteCells([columnName(table, column), sampleOf(table.rows, column)[0] ?? '']),
+            column: columnName(table, column),
+            sample: quoteCells(sampleOf(table.rows, column).slice(0, 1)) || '–',
           })
         : [],
     )

@@ -7,9 +7,9 @@ export const imports = {
   start: {
     title: 'Bring your history with you',
     hint: 'Choose a CSV file from your bank, another budgeting app, Splitwise or Twopurse.',
-    preview: 'You see what it adds before anything is saved',
-    repeats: 'Entries you already have are left out',
-    undo: 'A whole import can be undone',
+    preview: 'Check it before it’s saved',
+    repeats: 'Nothing is added twice',
+    undo: 'Undo it all at any time',
     choose: 'Choose a file',
     reading: 'Reading {{name}}',
     adding: 'Adding your entries',
@@ -57,7 +57,7 @@ export const imports = {
   columns: {
     title: 'Columns',
     unnamed: 'Column {{number}}',
-    holds: '{{role}}: {{column}}',
+    holds: '{{role}} from “{{column}}”: {{sample}}',
     unused: 'Left out',
     none: 'Choose the date and the amount',
   },
@@ -93,7 +93,7 @@ export const imports = {
     label: 'Undo the import of {{name}}',
     title: 'Undo this import?',
     message:
-      'Everything that came from {{name}} is deleted, also entries you have edited since. Its categories stay.',
+      'Everything that came from {{name}} will be deleted, including entries you have edited since. Its categories stay.',
     confirm: 'Undo import',
     waiting: 'The import will be undone once it has finished saving. Keep Twopurse open.',
     done: 'Import undone',
