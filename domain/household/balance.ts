@@ -17,6 +17,10 @@ export const settlementSchema = z.strictObject({
 export type SettlementFields = z.infer<typeof settlementSchema>;
 export type Settlement = Stored<SettlementFields>;
 
+/** Counts a month's undone settlements too, so that no id is used twice. */
+export const nextSettlementId = (month: Month, held: readonly SettlementFields[]): string =>
+  `${month}_${held.filter((settlement) => settlement.month === month).length + 1}`;
+
 export interface SharedTotals {
   paid: Record<Payer, Amount>;
   /** Each seat's fair share of what the two paid themselves. Joint spending makes no debt. */

@@ -1,5 +1,10 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { monthBalance, sharedTotalsOf, type SettlementFields } from '@/domain/household/balance';
+import {
+  monthBalance,
+  nextSettlementId,
+  sharedTotalsOf,
+  type SettlementFields,
+} from '@/domain/household/balance';
 import { settleCall, undoSettlementCall } from '@/domain/household/calls';
 import { fieldsOf, isLive } from '@/domain/records/envelope';
 import { householdSpace, type Space } from '@/domain/records/space';
@@ -23,7 +28,7 @@ async function readMonth(transaction: Transaction, space: Space, month: Month) {
   return {
     ...monthBalance(month, totals, settlements.filter(isLive)),
     // Two settlements made at once derive the same id, and only one can create it.
-    nextId: `${month}_${settlements.length + 1}`,
+    nextId: nextSettlementId(month, settlements),
   };
 }
 

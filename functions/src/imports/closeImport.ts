@@ -1,5 +1,6 @@
 import { FieldPath, type Transaction } from 'firebase-admin/firestore';
 import { newSettlements } from '@/domain/csv/duplicates';
+import { nextSettlementId } from '@/domain/household/balance';
 import { rowIdOf, type Import } from '@/domain/imports/record';
 import { isLive } from '@/domain/records/envelope';
 import { ROOT } from '@/domain/records/space';
@@ -26,7 +27,7 @@ async function settlePayments(transaction: Transaction, opened: Import, now: num
   const settlements = records(spaceOf(opened), 'settlements');
   const held = await settlements.list(undefined, transaction);
   return newSettlements(opened.payments, held.filter(isLive)).map((payment) => {
-    const id = `${payment.month}_${held.filter(({ month }) => month === payment.month).length + 1}`;
+    const id = nextSettlementId(payment.month, held);
     held.push(settlements.create(transaction, id, payment, { ownerId: household.id, now }));
     return id;
   });

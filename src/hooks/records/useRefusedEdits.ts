@@ -4,9 +4,11 @@ import { feedback } from '../common/feedback';
 import { useSync } from '../session/useSession';
 import { useRecordState } from './useRecords';
 
-/** The entry that an edit would have saved. */
+/** The entry that an edit would have saved, free of any import, which would refuse it again. */
 export const entryIn = ({ collection, deleted, fields }: Edit): EntryFields | undefined =>
-  collection === 'entries' && !deleted ? entrySchema.safeParse(fields).data : undefined;
+  collection === 'entries' && !deleted
+    ? entrySchema.safeParse({ ...fields, importId: null }).data
+    : undefined;
 
 export function useRefusedEdits() {
   const sync = useSync();
