@@ -1,5 +1,6 @@
 import { Line, RoundedRect, vec } from '@shopify/react-native-skia';
 import { useTheme } from '@/src/hooks/common/useTheme';
+import { GridLines } from './GridLines';
 import { Plot, type PlotProps } from './Plot';
 import type { Values } from './scale';
 
@@ -14,18 +15,39 @@ export interface BarSeries {
   negativeTint?: string;
 }
 
-export default function BarPlot({
-  selected,
-  ...plot
-}: PlotProps<BarSeries> & { selected: number }) {
+interface BarPlotProps extends PlotProps<BarSeries> {
+  selected: number;
+  /** With ticks there are no figures over the bars, so a band marks the selected slot. */
+  ticks?: readonly number[];
+}
+
+export default function BarPlot({ selected, ticks, ...plot }: BarPlotProps) {
   const { colors } = useTheme();
   const { series, scale } = plot;
   const zero = scale.levelOf(0);
+  const slots = series[0]?.values.length ?? 1;
 
   return (
     <Plot {...plot}>
       {(points, plotWidth) => (
         <>
+          {ticks && (
+            <>
+              <RoundedRect
+                x={(plotWidth * selected) / slots}
+                y={0}
+                width={plotWidth / slots}
+                height={scale.height}
+                r={6}
+                color={colors.inset}
+              />
+              <GridLines
+                levels={ticks.map(scale.levelOf)}
+                width={plotWidth}
+                color={colors.border}
+              />
+            </>
+          )}
           <Line p1={vec(0, zero)} p2={vec(plotWidth, zero)} color={colors.border} strokeWidth={1} />
           {series.flatMap(({ values, tint, negativeTint = tint }, place) => {
             const width = Math.min(WIDEST_BAR, (FILL * plotWidth) / values.length / series.length);

@@ -14,12 +14,17 @@ interface LineChartProps {
   currency: string;
   selected: number;
   height?: number;
+  /** Keeps zero on the axis, for amounts that build up from it. */
+  fromZero?: boolean;
 }
 
 /** Goes inside a ChartFrame. */
-export function LineChart({ currency, height = 108, ...plot }: LineChartProps) {
+export function LineChart({ currency, height = 108, fromZero, ...plot }: LineChartProps) {
   const compact = useCompactMoney(currency);
-  const ticks = ticksFor(extentOf(plot.series), fromDecimal('1', currency));
+  const ticks = ticksFor(
+    extentOf(plot.series, ...(fromZero ? [0] : [])),
+    fromDecimal('1', currency),
+  );
   const scale = scaleOf([ticks[0], ticks[2]], height, MARGIN);
   return (
     <PlotRow

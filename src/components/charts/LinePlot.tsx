@@ -1,13 +1,7 @@
-import {
-  Circle,
-  DashPathEffect,
-  Group,
-  LinearGradient,
-  Line as Rule,
-  vec,
-} from '@shopify/react-native-skia';
+import { Circle, DashPathEffect, Group, LinearGradient, vec } from '@shopify/react-native-skia';
 import { Area, Line } from 'victory-native';
 import { useTheme } from '@/src/hooks/common/useTheme';
+import { GridLines } from './GridLines';
 import { Plot, type PlotProps } from './Plot';
 import type { Values } from './scale';
 
@@ -36,17 +30,7 @@ export default function LinePlot({ ticks, selected, ...plot }: LinePlotProps) {
         const { x = 0, y } = points[selected] ?? {};
         return (
           <>
-            {ticks.map(levelOf).map((level) => (
-              <Rule
-                key={level}
-                p1={vec(0, level)}
-                p2={vec(width, level)}
-                color={colors.border}
-                strokeWidth={1}
-              >
-                <DashPathEffect intervals={[3, 4]} />
-              </Rule>
-            ))}
+            <GridLines levels={ticks.map(levelOf)} width={width} color={colors.border} />
             <Area points={points} y0={bottom} curveType="monotoneX" opacity={0.22}>
               <LinearGradient
                 start={vec(0, 0)}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import type { ComparedCategory } from '@/domain/insights/comparison';
 import { sumOf } from '@/domain/values/money';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { useTheme } from '@/src/hooks/common/useTheme';
@@ -11,33 +10,30 @@ import { FigureRow } from './FigureRow';
 import type { ComparedMonth } from './SpendingCard';
 import { TopicCard } from './TopicCard';
 
-interface CategoriesCardProps extends ComparedMonth {
-  title: string;
-  /** Some or all of the comparison's categories. */
-  shown: readonly ComparedCategory[];
-}
+const LEAST_PART = 0.01;
 
-export function CategoriesCard({ ledger, period, comparison, title, shown }: CategoriesCardProps) {
+export function CategoriesCard({ ledger, period, comparison }: ComparedMonth) {
   const { t } = useTranslation(undefined, { keyPrefix: 'insights' });
   const [format, { hues }] = [useFormat(), useTheme()];
-  const [open, nameOf] = [useOpenFigure(), useRangeName()];
+  const [open, nameOf] = [useOpenFigure(), useRangeName(period)];
   const against = comparison.change ? period.comparable : undefined;
   const paidOut = sumOf(comparison.categories, ({ spent }) => Math.max(0, spent));
-  if (shown.length === 0) return null;
+  if (comparison.categories.length === 0) return null;
 
   function partOf(spent: number) {
     if (spent <= 0) return spent < 0 ? t('categories.refunded') : null;
     const part = spent / paidOut;
-    return t('categories.part', { percent: format.percent(part, part < 0.01 ? 1 : 0) });
+    const percent = format.percent(Math.max(part, LEAST_PART));
+    return t(part < LEAST_PART ? 'categories.sliver' : 'categories.part', { percent });
   }
 
   return (
     <TopicCard
       testID="insights-categories"
-      title={title}
+      title={t('categories.title')}
       caption={against && t('against', { range: nameOf(against) })}
     >
-      {shown.map(({ category, spent, change }) => (
+      {comparison.categories.map(({ category, spent, change }) => (
         <FigureRow
           key={category.id}
           leading={<CategoryTile category={category} />}

@@ -8,7 +8,6 @@ interface FigureRowProps {
   title: string;
   amount: Amount;
   currency: string;
-  signed?: boolean;
   bar?: { fraction: number; tint: string };
   detail?: string | null;
   /** Goes under the amount. */
@@ -31,7 +30,7 @@ export const FigureRow = ({
       {leading}
       <VStack gap={bar ? 4 : 0} grow>
         <HStack>
-          <Text weight="medium" numberOfLines={2} grow>
+          <Text weight="medium" numberOfLines={2} grow style={styles.words}>
             {title}
           </Text>
           <Money {...money} variant="body" weight="semibold" figures />
@@ -39,7 +38,7 @@ export const FigureRow = ({
         {bar && <ProgressBar {...bar} height={6} />}
         {(!!detail || aside) && (
           <HStack justify="space-between" wrap>
-            <Text variant="caption" color="quiet">
+            <Text variant="caption" color="quiet" style={styles.words}>
               {detail}
             </Text>
             {aside}
@@ -55,5 +54,6 @@ export const FigureRow = ({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 6 },
+  words: { minWidth: 0 },
   chevron: { marginLeft: -6, marginRight: -4 },
 });

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Period } from '@/domain/insights/period';
 import type { Ledger } from '@/domain/ledger/ledger';
 import { useCouple } from '@/src/hooks/household/useCouple';
@@ -16,20 +17,18 @@ import { SpendingCard } from './SpendingCard';
 import { YearCard } from './YearCard';
 
 function Report({ ledger, period }: { ledger: Ledger; period: Period }) {
-  const { t } = useTranslation();
   const [comparison, couple] = [useComparison(ledger, period), useCouple(ledger.id)];
   const month = { ledger, period, comparison };
-  const { categories } = comparison;
 
   return (
     <>
-      {categories.length > 0 ? (
+      {comparison.categories.length > 0 ? (
         <SpendingCard {...month} />
       ) : (
         <NoSpending ledger={ledger} period={period} />
       )}
       {ledger.kind === 'personal' && <MyShareCard {...month} />}
-      <CategoriesCard {...month} title={t('insights.categories.title')} shown={categories} />
+      <CategoriesCard {...month} />
       <YearCard ledger={ledger} period={period} />
       <PayeesCard ledger={ledger} range={period.range} />
       {couple && (
@@ -51,10 +50,12 @@ export function InsightsScreen({ ledger }: { ledger: Ledger }) {
         <Header
           title={t('insights.title')}
           trailing={
-            <LedgerSwitcher
-              ledger={ledger}
-              onChange={({ id }) => router.setParams({ ledger: id })}
-            />
+            <View style={styles.switcher}>
+              <LedgerSwitcher
+                ledger={ledger}
+                onChange={({ id }) => router.setParams({ ledger: id })}
+              />
+            </View>
           }
         />
       }
@@ -64,3 +65,5 @@ export function InsightsScreen({ ledger }: { ledger: Ledger }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ switcher: { maxWidth: 150 } });

@@ -29,7 +29,7 @@ export interface ComparedMonth {
 /** Spending against last month and the budget's pace. Its figures follow the day that is touched. */
 export function SpendingCard({ ledger, period, comparison }: ComparedMonth) {
   const { t } = useTranslation();
-  const [format, { colors, hues }, nameOf] = [useFormat(), useTheme(), useRangeName()];
+  const [format, { colors, hues }, nameOf] = [useFormat(), useTheme(), useRangeName(period)];
   const [router, open, { totals, pace }] = [useRouter(), useOpenFigure(), usePace(ledger, period)];
   const [touched, setTouched] = useState<Day>();
   const { month, range, elapsed } = period;
@@ -88,6 +88,7 @@ export function SpendingCard({ ledger, period, comparison }: ComparedMonth) {
           currency={currency}
           selected={selected}
           height={148}
+          fromZero
         />
       </ChartFrame>
       {(before || pace) && <Divider />}

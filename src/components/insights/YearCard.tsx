@@ -44,25 +44,26 @@ export function YearCard({ ledger, period }: { ledger: Ledger; period: Period })
       title={t('year.title')}
       caption={average === null ? null : t('year.average', { amount: money(average) })}
     >
-      <ChartFrame
-        label={t('year.chart')}
-        reading={t('year.reading', {
-          month: nameOf(range),
-          income: money(income),
-          spent: money(spent),
-        })}
-        slots={year.map((each) => format.day(each.range.first, 'shortMonth'))}
-        selected={selected}
-        onSelect={(slot) => setTouch({ period, slot })}
-      >
-        <BarChart
-          series={flows.map(({ key, tint }) => ({ values: year.map((each) => each[key]), tint }))}
-          currency={currency}
+      <VStack gap={8} style={styles.chart}>
+        <ChartFrame
+          label={t('year.chart')}
+          reading={t('year.reading', {
+            month: nameOf(range),
+            income: money(income),
+            spent: money(spent),
+          })}
+          slots={year.map((each) => format.day(each.range.first, 'shortMonth'))}
           selected={selected}
-          height={132}
-        />
-      </ChartFrame>
-      <VStack style={styles.rule}>
+          onSelect={(slot) => setTouch({ period, slot })}
+        >
+          <BarChart
+            series={flows.map(({ key, tint }) => ({ values: year.map((each) => each[key]), tint }))}
+            currency={currency}
+            selected={selected}
+            height={132}
+            totals
+          />
+        </ChartFrame>
         <Divider />
       </VStack>
       <VStack>
@@ -82,4 +83,4 @@ export function YearCard({ ledger, period }: { ledger: Ledger; period: Period })
   );
 }
 
-const styles = StyleSheet.create({ rule: { paddingVertical: 4 } });
+const styles = StyleSheet.create({ chart: { paddingTop: 6, paddingBottom: 4 } });

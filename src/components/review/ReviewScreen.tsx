@@ -1,33 +1,27 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { biggestMoves } from '@/domain/insights/review';
 import type { Couple } from '@/src/hooks/household/useCouple';
 import { useReview, type Review } from '@/src/hooks/review/useReview';
+import { useReviewWords } from '@/src/hooks/review/useReviewWords';
 import { Arriving, Button, Header, Notice, Screen, Section, Stepper } from '../common';
 import { BalanceCard } from '../household/BalanceCard';
-import { CategoriesCard } from '../insights/CategoriesCard';
 import { DonutPanel } from '../insights/DonutPanel';
 import { NoSpending } from '../insights/NoSpending';
 import { BudgetOutcome } from './BudgetOutcome';
+import { MovesCard } from './MovesCard';
 import { ReviewBanner } from './ReviewBanner';
 import { ReviewGoals } from './ReviewGoals';
 
-const MOST_MOVES = 3;
-
 function Spending({ review }: { review: Review }) {
-  const { t } = useTranslation();
-  const { ledger, period, comparison, stepper } = review;
+  const { ledger, comparison } = review;
+  const { month } = useReviewWords(review);
   return (
     <>
       <ReviewBanner review={review} />
-      <DonutPanel {...comparison} name={stepper.label} currency={ledger.currency}>
+      <DonutPanel {...comparison} name={month} currency={ledger.currency}>
         <BudgetOutcome review={review} />
       </DonutPanel>
-      <CategoriesCard
-        {...{ ledger, period, comparison }}
-        title={t('review.changed')}
-        shown={biggestMoves(comparison.categories).slice(0, MOST_MOVES)}
-      />
+      <MovesCard review={review} />
     </>
   );
 }

@@ -22,6 +22,7 @@ import { BalanceCard } from '../household/BalanceCard';
 import { IncomePrompt } from '../household/IncomePrompt';
 import { LinkCard } from '../household/LinkCard';
 import { FixesToAnswer } from '../reactions/FixesToAnswer';
+import { ReviewRow } from '../review/ReviewRow';
 import { Lately } from './Lately';
 import { ListTiles } from './ListTiles';
 
@@ -44,6 +45,9 @@ function LifeTogether({ couple }: { couple: Couple }) {
       )}
       {couple.setting.mode === 'income' && <IncomePrompt couple={couple} />}
       <FixesToAnswer couple={couple} />
+      <ListCard>
+        <ReviewRow couple={couple} />
+      </ListCard>
       <Section
         title={t('couple.title')}
         action={{ label: t('common.seeAll'), onPress: () => open('space') }}

@@ -83,7 +83,11 @@ export function useReviewCard(review: Review, shows: { amounts: boolean; goals: 
   const content: ReviewCardContent = {
     palette: paletteOfMonth(period.month),
     people: [couple.me, couple.partner],
-    names: t('review.card.names', { me: couple.me.name, partner: couple.partner.name }),
+    names: t('review.card.names', {
+      me: couple.me.name,
+      partner: couple.partner.name,
+      year: period.month.slice(0, 4),
+    }),
     title: words.title,
     headline: words.headline,
     total: total

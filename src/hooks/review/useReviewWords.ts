@@ -6,7 +6,7 @@ import type { Review } from './useReview';
 
 export function useReviewWords({ ledger, period, comparison: { change } }: Review, inMoney = true) {
   const { t } = useTranslation(undefined, { keyPrefix: 'review' });
-  const [words, range] = [useChangeWords(ledger.currency), useRangeName()(period.comparable)];
+  const [words, range] = [useChangeWords(ledger.currency), useRangeName(period)(period.comparable)];
   const month = useFormat().day(period.range.first, 'month');
   const size = change && (inMoney ? words.inMoney(change.by) : words.inPercent(change));
   return {

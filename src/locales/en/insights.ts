@@ -30,6 +30,7 @@ export const insights = {
   categories: {
     title: 'Categories',
     part: '{{percent}} of spending',
+    sliver: 'Under {{percent}}',
     refunded: 'More refunded than spent',
   },
   year: {

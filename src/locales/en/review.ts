@@ -1,9 +1,9 @@
 export const review = {
   title: 'Month in review',
   row: '{{month}} in review',
-  rowHint: 'What we spent, what changed and where we stand',
+  rowHint: 'What we spent and what changed',
   our: 'Our {{month}}',
-  ourSoFar: 'Our {{month}} so far',
+  ourSoFar: 'Our {{month}} so\u00a0far',
   spent: 'Spent together',
   than: '{{change}} than {{range}}',
   sameAs: 'The same as {{range}}',
@@ -13,6 +13,7 @@ export const review = {
     over: '{{amount}} over our {{limit}} budget',
   },
   changed: 'What changed',
+  was: 'Was {{amount}}',
   goals: {
     title: 'Our goals',
     added: '{{amount}} added',
@@ -27,7 +28,7 @@ export const review = {
     amounts: 'Show amounts',
     amountsHint: 'Totals, savings and who owes whom',
     goals: 'Show goals',
-    names: '{{me}} & {{partner}}',
+    names: '{{me}} & {{partner}} · {{year}}',
     entries_one: 'entry',
     entries_other: 'entries',
     spent: 'spent',
