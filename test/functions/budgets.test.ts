@@ -4,6 +4,7 @@ import { addBudgets } from '@/dev/seed/budgets';
 import { addPerson, ledgerSetup, link } from '@/dev/seed/people';
 import { addEntries, addRecords, changeRecord } from '@/dev/seed/records';
 import { serverAt } from '@/dev/seed/server';
+import { allowanceIn } from '@/domain/budgets/allowance';
 import { budgetIdOf } from '@/domain/budgets/budget';
 import { monthStanding } from '@/domain/budgets/standing';
 import { thresholdReached } from '@/domain/budgets/thresholds';
@@ -11,7 +12,8 @@ import { budgetMonthOf } from '@/domain/ledger/budgetMonth';
 import { checkBudgets } from '@/functions/src/budgets/checkBudgets';
 import { readLimitStanding } from '@/functions/src/budgets/spending';
 import { records, transact } from '@/functions/src/platform/records';
-import { anyHistory, booksOf } from '../budgets/books';
+import { anyHistory, booksOf, limit } from '../budgets/books';
+import { plainSum } from '../budgets/plainSum';
 import '../seedProperties';
 import { times } from './support';
 
@@ -158,7 +160,7 @@ it('sums a category into which 20 others were merged', async () => {
   expect(told(maya)).toEqual([[80, 20]]);
 });
 
-it('agrees with the phone on every limit, for any history', () =>
+it('agrees with the phone on the month’s spending and every limit, for any history', () =>
   fc.assert(
     fc.asyncProperty(anyHistory, async (history) => {
       const maya = await addMaya();
@@ -174,12 +176,22 @@ it('agrees with the phone on every limit, for any history', () =>
       for (const [id, mergedInto] of Object.entries<string>(history.merges))
         await changeRecord(space, 'categories', id, { mergedInto });
 
-      const { total, categories } = monthStanding(booksOf(history), budgetMonthOf(TODAY, history));
+      const month = budgetMonthOf(TODAY, history);
+      const { total, categories } = monthStanding(booksOf(history), month);
       const onPhone = [total, ...categories.map(({ standing }) => standing)].filter(Boolean);
       const stored = await records(space, 'categories').list();
       expect(
         await Promise.all(onPhone.map((each) => readLimitStanding(personal, stored, each))),
       ).toEqual(onPhone);
+
+      const wholeMonth = allowanceIn(
+        [limit(null, '2000-01', 1)],
+        { ...history, ...personal },
+        null,
+        month,
+      );
+      const { spent } = await readLimitStanding(personal, stored, wholeMonth);
+      expect(spent).toBe(plainSum(history, TODAY));
 
       await checkBudgets(services, space, 'personal');
       const figures = (list) =>
