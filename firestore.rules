@@ -399,6 +399,12 @@ service cloud.firestore {
       }
     }
 
+    match /users/{userId}/giftNotes/{noteId} {
+      allow read: if isUser(userId);
+      allow create, update: if ownsAccount(userId) && isOwnWrite()
+        && (isLive() ? giftNotesShape(next()) : isTombstone());
+    }
+
     function envelopeKeys() {
       return ['ownerId', 'revision', 'editIds', 'createdAt', 'editedAt', 'deletedAt', 'months', 'syncedAt'];
     }
@@ -487,6 +493,19 @@ service cloud.firestore {
         && d.seat in ['a', 'b']
         && (d.suggestion == null || d.suggestion.keys().hasOnly(['month', 'currency', 'size', 'payee', 'date', 'categoryId', 'paidBy', 'split', 'message']) && d.suggestion.month.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])') && d.suggestion.currency.matches('[A-Z]{3}') && (d.suggestion.size == null || d.suggestion.size is int && d.suggestion.size >= 1 && d.suggestion.size <= 9999999999999) && (d.suggestion.payee == null || d.suggestion.payee is string && d.suggestion.payee.size() <= 240) && (d.suggestion.date == null || d.suggestion.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')) && (d.suggestion.categoryId == null || d.suggestion.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')) && (d.suggestion.paidBy == null || d.suggestion.paidBy in ['a', 'b', 'joint']) && (d.suggestion.split == null || d.suggestion.split.keys().hasOnly(['mode', 'shareA']) && d.suggestion.split.mode in ['equal', 'percent', 'income', 'exact'] && d.suggestion.split.shareA is int && d.suggestion.split.shareA >= 0 && d.suggestion.split.shareA <= 9999999999999) && d.suggestion.message.matches('[\\s\\S]{0,140}'))
         && (d.answer == null || d.answer.keys().hasOnly(['to', 'accepted']) && d.answer.to.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}') && d.answer.accepted is bool);
+    }
+
+    function giftNotesShape(d) {
+      return d.keys().hasOnly(envelopeKeys().concat(['recipient', 'partnerIn', 'idea', 'wishedIn', 'details', 'price', 'currency', 'date', 'bought']))
+        && d.recipient is string && d.recipient.size() <= 80
+        && (d.partnerIn == null || d.partnerIn.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
+        && d.idea is string && d.idea.size() <= 240
+        && (d.wishedIn == null || d.wishedIn.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
+        && d.details is string && d.details.size() <= 1000
+        && (d.price == null || d.price is int && d.price >= 1 && d.price <= 9999999999999)
+        && d.currency.matches('[A-Z]{3}')
+        && (d.date == null || d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
+        && d.bought is bool;
     }
 
     function goalsShape(d) {

@@ -2,6 +2,7 @@ import type { ServerServices } from '@/functions/src/createFunctions';
 import { smtpMailer } from '@/functions/src/signIn/mailer';
 import { HOST } from '../ports';
 import { ports } from '../stack/settings';
+import { appleId } from './appleId';
 import { push } from './push';
 import { stores } from './stores';
 
@@ -14,6 +15,7 @@ export const devServices: ServerServices = {
       url: `smtp://${HOST}:${ports.smtp}`,
       from: 'Twopurse <hello@twopurse.example>',
     })),
+    apple: appleId,
     codeKey: () => 'local',
     // Every local request comes from one address.
     codesPerNetworkAnHour: 10_000,

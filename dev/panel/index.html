@@ -28,6 +28,15 @@
         <button data-action="scan">Quick action: scan</button>
       </section>
       <section>
+        <h2>Screen lock</h2>
+        <p>Another browser tab counts as time away from the app.</p>
+        <select id="screen-lock" aria-label="The phone’s screen lock" autocomplete="off">
+          <option value="biometrics">Face ID</option>
+          <option value="passcode">Passcode only</option>
+          <option value="none">None</option>
+        </select>
+      </section>
+      <section>
         <h2>Store</h2>
         <p>It charges nothing. A waiting purchase goes through when the store sells again.</p>
         <select id="store" aria-label="What the store does" autocomplete="off">

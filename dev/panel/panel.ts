@@ -11,6 +11,7 @@ const appUrl = urlOf(portsFrom(Number(location.port)).app);
 const app = document.querySelector('#app') as HTMLIFrameElement;
 const airplane = document.querySelector('#airplane') as HTMLInputElement;
 const store = document.querySelector('#store') as HTMLSelectElement;
+const screenLock = document.querySelector('#screen-lock') as HTMLSelectElement;
 const refund = document.querySelector('#refund') as HTMLButtonElement;
 const tellApp = (topic: string, payload: unknown) =>
   app.contentWindow?.postMessage({ topic, payload }, appUrl);
@@ -18,9 +19,10 @@ const tellApp = (topic: string, payload: unknown) =>
 app.src = appUrl;
 airplane.onchange = () => tellApp('airplaneMode', airplane.checked);
 store.onchange = () => tellApp('storeMood', store.value);
+screenLock.onchange = () => tellApp('screenLock', screenLock.value);
 refund.onclick = () => tellApp('storeRefund', null);
 app.onload = () => {
-  for (const control of [airplane, store]) control.dispatchEvent(new Event('change'));
+  for (const control of [airplane, store, screenLock]) control.dispatchEvent(new Event('change'));
 };
 for (const button of document.querySelectorAll<HTMLElement>('[data-user]')) {
   button.onclick = () => tellApp('signInAs', button.dataset.user);

@@ -11,6 +11,8 @@ import { receiptReader } from './receiptReader';
 import { receiptPhotos } from './receiptPhotos';
 import { quickActions } from './quickActions';
 import { filePicker } from './filePicker';
+import { lock } from './lock';
+import { appleSignIn } from './appleSignIn';
 
 export const standIns: Services = {
   storage,
@@ -25,4 +27,6 @@ export const standIns: Services = {
   billing,
   push,
   notifications,
+  lock,
+  appleSignIn,
 };

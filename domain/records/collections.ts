@@ -54,10 +54,11 @@ export const collectionNamed = (name: CollectionName): Collection => COLLECTIONS
 export const writerOf = ({ space, collection }: Place): Writer | undefined =>
   collectionNamed(collection).writers[kindOfSpace(space)];
 
+export const placesIn = (space: Space): Place[] =>
+  COLLECTION_NAMES.map((collection) => ({ space, collection })).filter(writerOf);
+
 export const mirroredIn = (space: Space): Place[] =>
-  COLLECTION_NAMES.map((collection) => ({ space, collection })).filter(
-    (place) => writerOf(place) && !collectionNamed(place.collection).unmirrored,
-  );
+  placesIn(space).filter(({ collection }) => !collectionNamed(collection).unmirrored);
 
 /** Shared entries keep their content when deleted, and their losing edits, for the activity log. */
 export const isLogged = ({ space, collection }: Place): boolean =>

@@ -27,7 +27,7 @@ export interface ServerServices extends Clock {
 export const createFunctions = (services: ServerServices) => ({
   serverTime: callable(serverTimeCall, async () => services.now()),
   ...signInFunctions({ ...services.signIn, now: services.now }),
-  ...accountFunctions(services),
+  ...accountFunctions({ ...services.signIn, now: services.now }),
   ...inviteFunctions(services),
   ...householdFunctions(services),
   ...importFunctions(services),

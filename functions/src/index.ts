@@ -1,6 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { defineSecret, defineString } from 'firebase-functions/params';
 import { createFunctions } from './createFunctions';
+import { appleId } from './signIn/appleId';
 import { smtpMailer } from './signIn/mailer';
 import { noticePush } from './notices/push';
 import { appStore } from './plus/appStore';
@@ -13,12 +14,25 @@ const mailFrom = defineString('MAIL_FROM');
 // A store whose settings are left empty sells nothing.
 const optional = (name: string) => defineString(name, { default: '' });
 const bundleId = optional('APP_STORE_BUNDLE_ID');
-const appleId = optional('APP_STORE_APPLE_ID');
+const appStoreAppId = optional('APP_STORE_APPLE_ID');
 const issuerId = optional('APP_STORE_ISSUER_ID');
 const keyId = optional('APP_STORE_KEY_ID');
 const rootCertificates = optional('APP_STORE_ROOT_CERTIFICATES');
 const appStoreKey = defineSecret('APP_STORE_PRIVATE_KEY');
 const playPackage = optional('PLAY_PACKAGE_NAME');
+
+const servicesId = optional('APPLE_SERVICES_ID');
+const redirectUrl = optional('APPLE_REDIRECT_URL');
+const teamId = optional('APPLE_TEAM_ID');
+const signInKeyId = optional('APPLE_SIGN_IN_KEY_ID');
+const signInKey = defineSecret('APPLE_SIGN_IN_PRIVATE_KEY');
+const appleSettings = () => ({
+  servicesId: servicesId.value(),
+  redirectUrl: redirectUrl.value(),
+  teamId: teamId.value(),
+  keyId: signInKeyId.value(),
+  privateKey: signInKey.value(),
+});
 
 initializeApp();
 
@@ -29,7 +43,7 @@ export = createFunctions({
     apple: () =>
       appStore({
         bundleId: bundleId.value(),
-        appleId: appleId.value(),
+        appleId: appStoreAppId.value(),
         issuerId: issuerId.value(),
         keyId: keyId.value(),
         rootCertificates: rootCertificates.value(),
@@ -40,8 +54,9 @@ export = createFunctions({
   },
   signIn: {
     sendMail: smtpMailer(() => ({ url: smtpUrl.value(), from: mailFrom.value() })),
+    apple: appleId(appleSettings, fetch),
     codeKey: () => codeKey.value(),
     codesPerNetworkAnHour: 60,
-    secrets: [smtpUrl, codeKey],
+    secrets: [smtpUrl, codeKey, signInKey],
   },
 });

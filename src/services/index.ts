@@ -10,6 +10,8 @@ import type { ReceiptReader } from './receiptReader';
 import type { ReceiptPhotos } from './receiptPhotos';
 import type { QuickActions } from './quickActions';
 import type { FilePicker } from './filePicker';
+import type { Lock } from './lock';
+import type { AppleSignIn } from './appleSignIn';
 
 /** Everything that the app needs from the device. An entry point hands them in. */
 export interface Services {
@@ -25,4 +27,6 @@ export interface Services {
   billing: Billing;
   push: Push;
   notifications: Notifications;
+  lock: Lock;
+  appleSignIn: AppleSignIn;
 }

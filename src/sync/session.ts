@@ -71,7 +71,10 @@ export function startSession(backend: Backend, services: Services) {
       if (last) await writeLast(last, true);
       return close(last);
     }
-    if (signedIn?.account.userId === account.userId) return;
+    if (signedIn?.account.userId === account.userId) {
+      if (account.email !== last?.email) await writeLast(account, false);
+      return;
+    }
     if (signedIn) await close(null);
     if (last && last.userId !== account.userId)
       await forgetAccount(storage, last.userId, { keepOutbox: true });

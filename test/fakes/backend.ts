@@ -85,6 +85,7 @@ export function fakeBackend(account: typeof MAYA | null = MAYA) {
   const backend = {
     auth: {
       watch: (onChange) => onChange(account),
+      watchMethods: () => () => undefined,
       signInWithToken: jest.fn(),
       signOut: jest.fn(),
     },

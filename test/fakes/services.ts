@@ -21,7 +21,7 @@ export const fakeServices = (overrides: Partial<Services> = {}): Services => ({
     clearAll: resolving(),
     onOpen: silent(),
   },
-  push: { register: resolving(true), onReceive: silent() },
+  push: { register: silent(), onReceive: silent() },
   billing: {
     store: 'apple',
     plans: resolving([]),
@@ -40,5 +40,13 @@ export const fakeServices = (overrides: Partial<Services> = {}): Services => ({
     clear: resolving(),
   },
   quickActions: { offer: resolving(), onChosen: silent() },
+  filePicker: { pick: resolving(null) },
+  lock: {
+    method: resolving('biometrics'),
+    askBiometrics: resolving('passed'),
+    askPasscode: resolving(true),
+    shield: silent(),
+  },
+  appleSignIn: { available: true, authorize: resolving(null) },
   ...overrides,
 });

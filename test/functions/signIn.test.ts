@@ -102,7 +102,7 @@ it('refuses an address that would add a mail header, and reports a failed send',
 });
 
 it('sets an account up once, and only for someone signed in', async () => {
-  const person = { id: randomUUID() };
+  const person = { id: (await getAuth().createUser({})).uid };
   const answers = { displayName: 'Maya', ...ledgerSetup('EUR') };
   expect(await outcomeOf(server.call(null, setUpAccountCall, answers))).toBe('signedOut');
   await Promise.all(times(3, () => server.call(person, setUpAccountCall, answers)));

@@ -1,4 +1,18 @@
-import type { Clock } from '../platform/clock';
+import { accountExistsCall } from '@/domain/account/calls';
+import { openCallable } from '../platform/callable';
+import type { SignInContext } from '../signIn/codes';
+import { findUser } from '../signIn/users';
+import { deleteAccount, finishDeletions } from './deleteAccount';
+import { serverHoldings } from './serverHoldings';
 import { setUpAccount } from './setUpAccount';
 
-export const accountFunctions = (clock: Clock) => ({ setUpAccount: setUpAccount(clock) });
+export const accountFunctions = (context: SignInContext) => ({
+  setUpAccount: setUpAccount(context),
+  serverHoldings,
+  deleteAccount: deleteAccount(context),
+  finishDeletions: finishDeletions(context),
+  accountExists: openCallable(
+    accountExistsCall,
+    async ({ userId }) => !!(await findUser({ uid: userId })),
+  ),
+});

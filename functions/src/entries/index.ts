@@ -27,9 +27,13 @@ export const entryFunctions = (services: BudgetServices) => ({
       const before = data && fromSnapshot<Entry>(data.before);
       const after = data && fromSnapshot<Entry>(data.after);
       if (!after || (!before && after.importId)) return;
+      // A household owns only the anonymous lines that a deleted account leaves.
+      if (spaceKind === 'households' && after.ownerId === spaceId) return;
+      const mayRaiseSpending = isLive(after) || before?.kind === 'refund';
       await Promise.all([
         spaceKind === 'households' && logEntryWrite(spaceId, before, after),
-        checkBudgetsOf(services, `${spaceKind}/${spaceId}` as Space, [before, after]),
+        mayRaiseSpending &&
+          checkBudgetsOf(services, `${spaceKind}/${spaceId}` as Space, [before, after]),
       ]);
     },
   ),

@@ -1,5 +1,6 @@
 import { budgetIdOf, budgetSchema } from '@/domain/budgets/budget';
 import { editHouseholdCall } from '@/domain/household/calls';
+import { seatOf } from '@/domain/household/household';
 import { splitSettingSchema } from '@/domain/household/split';
 import { belongsToLedger, categorySchema, otherCategoryId } from '@/domain/ledger/category';
 import { applyEdit, judgeEdit } from '@/domain/records/edit';
@@ -7,6 +8,7 @@ import { ONLY } from '@/domain/records/envelope';
 import { householdSpace } from '@/domain/records/space';
 import type { InputOf } from '@/domain/server/call';
 import { Refusal } from '@/domain/server/refusal';
+import { noteNaming } from '../account/categoryNames';
 import { jointChange } from '../activity/jointChange';
 import { logEvent } from '../activity/logEvent';
 import { callable } from '../platform/callable';
@@ -55,6 +57,7 @@ export const editHousehold = (clock: Clock) =>
       const stored = await collection.get(edit.recordId, transaction);
       if (stored && judgeEdit(stored, edit) !== 'apply') return stored;
       const what = await jointChange(transaction, household, edit);
+      await noteNaming(transaction, edit, stored, seatOf(household, userId));
       if (what) logEvent(transaction, household, { userId, now: clock.now() }, what);
       return collection.put(transaction, applyEdit(stored, edit, household.id));
     });

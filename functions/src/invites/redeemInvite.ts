@@ -1,6 +1,7 @@
 import { redeemInviteCall } from '@/domain/invites/calls';
 import { Refusal } from '@/domain/server/refusal';
 import { MINUTE } from '@/domain/values/duration';
+import { readStanding } from '../account/standing';
 import { linkPartners } from '../household/link';
 import { callable } from '../platform/callable';
 import type { Clock } from '../platform/clock';
@@ -23,6 +24,8 @@ export const redeemInvite = (clock: Clock) =>
   callable(redeemInviteCall, ({ code }, userId) =>
     transactThenRefuse(async (transaction) => {
       const now = clock.now();
+      // Refuses a deleted account before anything is counted under its id.
+      await readStanding(userId, transaction);
       const failures = await readTally(transaction, `users/${userId}/tallies/wrongInvites`, now);
       const wait = blockedUntil(failures.times) - now;
       if (wait > 0) throw new Refusal('codeEntryBlocked', { minutes: Math.ceil(wait / MINUTE) });

@@ -1,22 +1,22 @@
-import { getFirestore, GrpcStatus } from 'firebase-admin/firestore';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import type { PushGateway } from '@/domain/notices/pushGateway';
+import { ONLY } from '@/domain/records/envelope';
 import { userSpace } from '@/domain/records/space';
-import { records } from '../platform/records';
+import { records, transact } from '../platform/records';
 
 export type PushSender = Pick<PushGateway, 'send'>;
 
 /** Sends by writing a notice, which each of the person's phones hears now or when next opened. */
 export const noticePush: PushSender = {
-  async send(userId, { id, createdAt, ...fields }) {
-    const batch = getFirestore().batch();
-    const by = { ownerId: userId, now: createdAt };
-    records(userSpace(userId), 'notices').create(batch, id, fields, by);
-    try {
-      await batch.commit();
-      return true;
-    } catch (error) {
-      if ((error as { code?: GrpcStatus }).code === GrpcStatus.ALREADY_EXISTS) return false;
+  send: (userId, { id, createdAt, ...fields }) =>
+    transact(async (transaction) => {
+      const notices = records(userSpace(userId), 'notices');
+      // A late trigger must not write under an account that has been deleted.
+      const standing = await records(userSpace(userId), 'standing').get(ONLY, transaction);
+      if (standing) notices.create(transaction, id, fields, { ownerId: userId, now: createdAt });
+      return !!standing;
+    }).catch((error: { code?: GrpcStatus }) => {
+      if (error.code === GrpcStatus.ALREADY_EXISTS) return false;
       throw error;
-    }
-  },
+    }),
 };

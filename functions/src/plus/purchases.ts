@@ -74,6 +74,15 @@ export const recordPurchase = ({ store, purchase, askedAt }: StoreAnswer, claima
     return record;
   });
 
+/** For a person's download of their own data. */
+export async function listPurchases(userId: string) {
+  const { docs } = await transact((transaction) => purchasesOf(transaction, userId));
+  return docs.map((purchase) => {
+    const { orderId, paidUntil, refundedOrderIds } = purchase.data();
+    return { store: purchase.id.split('_')[0], orderId, paidUntil, refundedOrderIds };
+  });
+}
+
 /** For deleting an account. What it bought can then be restored to another. Safe to repeat. */
 export const forgetPurchases = (userId: string) =>
   transact(async (transaction) => {

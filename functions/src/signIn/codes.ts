@@ -2,10 +2,12 @@ import { createHmac } from 'node:crypto';
 import { getFirestore, type Timestamp } from 'firebase-admin/firestore';
 import type { CallableOptions } from 'firebase-functions/https';
 import type { Clock } from '../platform/clock';
+import type { AppleId } from './appleId';
 import type { Mailer } from './mailer';
 
 export interface SignInServices {
   sendMail: Mailer;
+  apple: AppleId;
   /** Keys the hashes, so that a copy of the database gives away no code and no address. */
   codeKey(): string;
   codesPerNetworkAnHour: number;
@@ -30,3 +32,9 @@ export const codeRef = (context: Pick<SignInServices, 'codeKey'>, email: string)
 /** Counts the codes sent to an address, or asked for from a network. */
 export const tallyPath = (context: Pick<SignInServices, 'codeKey'>, subject: string) =>
   `tallies/${keyedHash(context, subject)}`;
+
+export const forgetAddress = (context: Pick<SignInServices, 'codeKey'>, email: string) =>
+  Promise.all([
+    codeRef(context, email).delete(),
+    getFirestore().doc(tallyPath(context, email)).delete(),
+  ]);

@@ -5,8 +5,9 @@ import { verifyCodeCall } from '@/domain/signIn/calls';
 import { openCallable } from '../platform/callable';
 import { transactThenRefuse } from '../platform/verdict';
 import { codeRef, keyedHash, type SignInContext, type StoredCode } from './codes';
+import { findUser } from './users';
 
-const spendCode = (context: SignInContext, email: string, code: string) =>
+export const spendCode = (context: SignInContext, email: string, code: string) =>
   transactThenRefuse(async (transaction) => {
     const reference = codeRef(context, email);
     const stored = (await transaction.get(reference)).data() as StoredCode | undefined;
@@ -23,7 +24,7 @@ const spendCode = (context: SignInContext, email: string, code: string) =>
   });
 
 async function userIdFor(email: string): Promise<string> {
-  const [known] = (await getAuth().getUsers([{ email }])).users;
+  const known = await findUser({ email });
   return (known ?? (await getAuth().createUser({ email, emailVerified: true }))).uid;
 }
 

@@ -2,15 +2,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RESEND_WAIT_SECONDS } from '@/domain/signIn/calls';
 import { feedback } from '@/src/hooks/common/feedback';
+import { useAction } from '@/src/hooks/common/useAction';
 import { useCountdown } from '@/src/hooks/common/useCountdown';
-import { useRequestCode, useVerifyCode } from '@/src/hooks/session/useSignIn';
+import { useRequestCode } from '@/src/hooks/session/useSignIn';
 import { Button, CodeField, Header, Notice, Question, RefusalNotice, Screen } from '../common';
 
-export function VerifyScreen({ email }: { email: string }) {
+interface VerifyScreenProps {
+  email: string;
+  onCode(code: string): Promise<void>;
+  onBack?(): void;
+}
+
+export function VerifyScreen({ email, onCode, onBack }: VerifyScreenProps) {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
   const wait = useCountdown(RESEND_WAIT_SECONDS);
-  const verify = useVerifyCode(email);
+  const verify = useAction(onCode);
   const resend = useRequestCode(() => {
     wait.restart();
     verify.reset();
@@ -20,7 +27,7 @@ export function VerifyScreen({ email }: { email: string }) {
   const unreachable = verify.refusal?.reason === 'offline';
 
   return (
-    <Screen header={<Header />}>
+    <Screen header={<Header onBack={onBack} />}>
       <Question title={t('signIn.codeTitle')} hint={t('signIn.codeHint', { email })} />
       <CodeField
         label={t('signIn.code')}

@@ -5,9 +5,11 @@ import { profileSchema } from '@/domain/account/collections';
 import { MAX_NAME_LENGTH } from '@/domain/values/text';
 import { useSchemaForm } from '@/src/hooks/common/useSchemaForm';
 import { useDeviceCurrency } from '@/src/hooks/currency/useCurrencies';
+import { useSuggestedName } from '@/src/hooks/session/useApple';
 import { useSetUpAccount } from '@/src/hooks/session/useSignIn';
-import { useSignOut } from '@/src/hooks/session/useSignOut';
-import { Button, FormField, Header, Question, RefusalNotice, Screen } from '../common';
+import { useSignInMethods } from '@/src/hooks/session/useSignInMethods';
+import { useAbandonSignIn } from '@/src/hooks/session/useSignOut';
+import { Button, FormField, Header, Notice, Question, RefusalNotice, Screen } from '../common';
 import { CurrencyField } from '../currency/CurrencyField';
 
 const answersSchema = profileSchema.pick({ displayName: true, homeCurrency: true });
@@ -15,8 +17,12 @@ const answersSchema = profileSchema.pick({ displayName: true, homeCurrency: true
 export function WelcomeScreen() {
   const { t } = useTranslation(undefined, { keyPrefix: 'signIn.onboarding' });
   const [step, setStep] = useState<1 | 2>(1);
-  const [setUp, signOut] = [useSetUpAccount(), useSignOut()];
-  const form = useSchemaForm(answersSchema, { displayName: '', homeCurrency: useDeviceCurrency() });
+  const [setUp, abandon] = [useSetUpAccount(), useAbandonSignIn()];
+  const form = useSchemaForm(answersSchema, {
+    displayName: useSuggestedName(),
+    homeCurrency: useDeviceCurrency(),
+  });
+  const { apple } = useSignInMethods();
   const advance = form.handleSubmit((answers) => (step === 1 ? setStep(2) : setUp.run(answers)));
 
   return (
@@ -24,7 +30,7 @@ export function WelcomeScreen() {
       header={
         <Header
           subtitle={t('step', { step })}
-          onBack={step === 1 ? signOut.run : () => setStep(1)}
+          onBack={step === 1 ? abandon.run : () => setStep(1)}
         />
       }
       footer={
@@ -48,6 +54,7 @@ export function WelcomeScreen() {
             autoFocus
             onSubmitEditing={() => advance()}
           />
+          {apple && <Notice message={t('newWithApple')} />}
         </>
       ) : (
         <>

@@ -7,6 +7,7 @@ import { useSchemaForm } from '@/src/hooks/common/useSchemaForm';
 import { useListActions, type ItemWords } from '@/src/hooks/couple/useLists';
 import { nameIn, type Couple } from '@/src/hooks/household/useCouple';
 import { AmountField, Button, Card, Fact, FormField, RefusalNotice, Sheet } from '../common';
+import { TakeOnWish } from '../vault/TakeOnWish';
 
 interface ItemSheetProps {
   couple: Couple;
@@ -73,6 +74,9 @@ export function ItemSheet(props: ItemSheetProps) {
         )}
         {done && latest && <Fact label={t('tickedBy')} value={nameIn(couple, latest.seat)} />}
       </Card>
+      {item.list === 'wishlist' && !done && !ledger.archived && (
+        <TakeOnWish couple={couple} wish={item} onDone={onClose} />
+      )}
       {!ledger.archived && <RemoveButton {...props} />}
     </Sheet>
   );

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useAppFonts } from '@/src/hooks/common/useAppFonts';
 import { useConnection } from '@/src/hooks/session/useConnection';
 import { SignedInContext, useSession } from '@/src/hooks/session/useSession';
+import { AppLock } from '../lock/AppLock';
 import { Toasts } from './Toasts';
 
 void SplashScreen.preventAutoHideAsync();
@@ -26,8 +27,10 @@ export function SessionRoot() {
   return (
     <SignedInContext value={signedIn}>
       {signedIn && <Connection />}
-      <Slot />
-      <Toasts />
+      <AppLock>
+        <Slot />
+        <Toasts />
+      </AppLock>
     </SignedInContext>
   );
 }

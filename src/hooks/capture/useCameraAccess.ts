@@ -3,6 +3,7 @@ import { openSettings } from 'expo-linking';
 import { useEffect, useState } from 'react';
 import { feedback } from '../common/feedback';
 import { useOnForeground } from '../common/useOnForeground';
+import { useCovered } from '../lock/useCover';
 
 type Access = 'asking' | 'granted' | 'refused' | 'blocked' | 'missing';
 
@@ -23,7 +24,8 @@ export function useCameraAccess() {
   });
 
   return {
-    access,
+    // The camera stays off behind the lock.
+    access: useCovered() ? 'asking' : access,
     ask,
     openSettings: () => void openSettings().catch(feedback.failed),
     reportMissing: () => setAccess('missing'),

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import type { Place } from '@/domain/records/collections';
 import { householdSpace } from '@/domain/records/space';
 import { placeKey } from '@/src/store/recordStore';
+import { useCovered } from '../lock/useCover';
 import { useRecordState } from '../records/useRecords';
 import { useStanding } from '../session/useProfile';
 import { useOwnSpace } from '../session/useSession';
@@ -20,11 +21,12 @@ export function useLinkReady(): boolean {
   );
 }
 
-/** Acts once in the life of a screen, as soon as it may. */
+/** Acts once in the life of a screen, as soon as it may, and never behind the lock. */
 export function useOnceWhen(ready: boolean, act: () => Promise<void>) {
+  const covered = useCovered();
   const acted = useRef(false);
   useEffect(() => {
-    if (!ready || acted.current) return;
+    if (!ready || covered || acted.current) return;
     acted.current = true;
     // On a cold start the navigator mounts after its first screen, and takes no orders until then.
     void Promise.resolve().then(act);

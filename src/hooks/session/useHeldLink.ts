@@ -2,7 +2,7 @@ import { useGlobalSearchParams, usePathname, type Href } from 'expo-router';
 import { useEffect } from 'react';
 import { useHeldLinkStore } from '@/src/store/heldLinkStore';
 
-const LINKED_PATHS = ['/join', '/add', '/scan', '/entry'];
+const LINKED_PATHS = ['/join', '/add', '/scan', '/entry', '/upcoming', '/notices'];
 
 /** Remembers a link that was opened before signing in, and forgets it once it can be followed. */
 export function useHoldLink(canFollow: boolean) {

@@ -13,13 +13,13 @@ export function useRequestCode(onSent: (email: string) => void) {
   });
 }
 
-export function useVerifyCode(email: string) {
+export function useSignInWithCode() {
   const call = useCaller();
   const { auth } = useRuntime().backend;
-  return useAction(async (code: string) => {
+  return async (email: string, code: string) => {
     const { token } = await call(verifyCodeCall, { email, code });
     await auth.signInWithToken(token);
-  });
+  };
 }
 
 export function useSetUpAccount() {

@@ -11,6 +11,8 @@ import { receiptReader } from './receiptReader';
 import { receiptPhotos } from './receiptPhotos';
 import { quickActions } from './quickActions';
 import { filePicker } from './filePicker';
+import { lock } from './lock';
+import { createAppleSignIn } from './appleSignIn';
 
 export const nativeServices: Services = {
   storage,
@@ -25,4 +27,9 @@ export const nativeServices: Services = {
   billing,
   push,
   notifications,
+  lock,
+  appleSignIn: createAppleSignIn(
+    process.env.EXPO_PUBLIC_APPLE_SERVICES_ID,
+    process.env.EXPO_PUBLIC_APPLE_REDIRECT_URL,
+  ),
 };
