@@ -8,6 +8,8 @@ export const inCache = (...parts: string[]): string => path.join(ROOT, '.cache',
 
 /** Keeps every tool off the network, and tells it which stack it belongs to. */
 export const TOOL_ENVIRONMENT = {
+  // Metro cannot serve a lazy bundle that lies outside dev/.
+  EXPO_NO_METRO_LAZY: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_NO_TYPESCRIPT_SETUP: '1',
   EXPO_OFFLINE: '1',

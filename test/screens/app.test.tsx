@@ -5,6 +5,9 @@ import { createRuntime, RuntimeContext } from '@/src/hooks/session/runtime';
 import { fakeBackend, HOUSEHOLD } from '../fakes/backend';
 import { fakeServices } from '../fakes/services';
 
+// The router's testing library brings Reanimated's own mock, which lacks this hook.
+Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => true });
+
 async function openApp(initialUrl: string, { backend } = fakeBackend()) {
   const runtime = createRuntime({ backend, services: fakeServices() });
   const wrapper = ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>;

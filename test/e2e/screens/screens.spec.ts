@@ -81,6 +81,6 @@ test('full: every screen with long names and nine-digit amounts', async ({ openP
   const phone = await openPhone(maya);
   await phone.openTab('Ledger');
   await phone.chooseLedger('Household');
-  await phone.entry('Wolfe').waitFor();
+  await phone.entry('987,654,321').waitFor();
   await visit(phone, links);
 });
