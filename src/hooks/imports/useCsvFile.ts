@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { Refusal } from '@/domain/csv/problems';
 import type { Table } from '@/domain/csv/table';
 import { manageImportCall } from '@/domain/imports/calls';
@@ -18,11 +18,13 @@ type Stage = { reading?: string; refusal?: Refusal; file?: CsvFile };
 export function useCsvFile() {
   const [{ filePicker }, call] = [useServices(), useCaller()];
   const [stage, setStage] = useState<Stage>({});
+  const woken = useRef(false);
   const forget = () => setStage({});
 
   const pick = useAction(
     () => {
-      void Promise.allSettled([call(manageImportCall, { action: 'wake' })]);
+      if (!woken.current) void Promise.allSettled([call(manageImportCall, { action: 'wake' })]);
+      woken.current = true;
       return filePicker.pick(async ({ name, size, read }) => {
         setStage({ reading: name });
         // The tables of text encodings are large, and are kept out of the app's start.

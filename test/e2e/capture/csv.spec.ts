@@ -3,7 +3,9 @@ import { addMerchantRules } from '@/dev/seed/capture';
 import { grantPlus } from '@/dev/seed/plus';
 import { lines } from '@/test/csv/read';
 import { addCouple, addEntries, addPerson, expect, records, test } from '../support';
-import { chooseFile, exportLedger, untilImportsAre } from './csvSteps';
+import { chooseFile, exportLedger, startImportFunction, untilImportsAre } from './csvSteps';
+
+test.beforeAll(startImportFunction);
 
 test('acceptance 12: an export restores every entry after its ledger is deleted', async ({
   openPhone,

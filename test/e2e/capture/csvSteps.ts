@@ -1,4 +1,6 @@
 import { readFile } from 'node:fs/promises';
+import { PROJECT_ID, urlOf } from '@/dev/ports';
+import { ports } from '@/dev/stack/settings';
 import { expect, records } from '../support';
 import type { Phone } from '../support/phone';
 
@@ -26,3 +28,16 @@ export const untilImportsAre = ({ space }, statuses: string[]) =>
   expect
     .poll(async () => (await records(space, 'imports').list()).map(({ status }) => status).sort())
     .toEqual(statuses);
+
+/** On a slow machine the emulator can take longer to start a function than a step may wait. */
+export async function startImportFunction() {
+  const { status } = await fetch(
+    `${urlOf(ports.functions)}/${PROJECT_ID}/us-central1/manageImport`,
+    {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ data: { action: 'wake' } }),
+    },
+  );
+  expect(status).toBe(401);
+}
