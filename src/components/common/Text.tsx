@@ -57,7 +57,7 @@ const useColors = themedStyles(({ colors }) => stylesFrom(colors, 'color'));
 const variants = StyleSheet.create(TYPE);
 const weights = StyleSheet.create(stylesFrom(FONTS, 'fontFamily'));
 const styles = StyleSheet.create({
-  base: { flexShrink: 1 },
+  base: { flexShrink: 1, minWidth: 0 },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   figures: { fontVariant: ['tabular-nums'], flexShrink: 0 },

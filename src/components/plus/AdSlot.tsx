@@ -19,7 +19,6 @@ export function AdSlot() {
     <ListCard>
       <Row
         testID="ad"
-        aria-label={t('ad.spoken', { feature })}
         leading={<IconTile {...BENEFIT_LOOKS[pitch]} />}
         title={t(`features.${pitch}.headline`)}
         subtitle={t('ad.line', { feature })}

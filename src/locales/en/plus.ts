@@ -70,7 +70,7 @@ export const plus = {
     'The store is waiting for approval or payment. Plus starts once that is through.',
   welcome: 'Welcome to Plus',
   restored: 'Plus is restored',
-  ad: { label: 'Ad', spoken: 'Ad for Twopurse Plus: {{feature}}', line: '{{feature}} with Plus' },
+  ad: { label: 'Ad', line: '{{feature}} with Plus' },
   themes: {
     title: 'Theme',
     hint: 'Each one comes in light and dark.',

@@ -14,7 +14,7 @@ export async function addCrowdedCouple() {
     addPerson(LONG),
   ]);
   const household = await link(maya, theo);
-  await addHistory({ maya, theo, household }, 1);
+  await addHistory({ maya, theo, household });
   await grantPlus(maya);
 
   const splurge = {
