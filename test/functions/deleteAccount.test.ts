@@ -32,8 +32,6 @@ import {
 import { allDocuments, placesOf, wholeServer } from '../account/scan';
 import { outcomeOf, times } from './support';
 
-jest.mock('firebase-functions/logger');
-
 async function deleteAccount(person, on = server) {
   let calls = 1;
   while (!(await on.call(person, deleteAccountCall, null)).finished) calls++;
