@@ -1,3 +1,5 @@
+import { disc } from './shapes';
+
 const DUSK = {
   sky: '#1E3A8A',
   sun: '#F1A791',
@@ -60,8 +62,6 @@ export const SCENE_SIZE = { width: 360, height: 150 };
 /** The part of the scene's width, from the left, that is open sky for words. */
 export const SCENE_CLEAR = 0.6;
 
-const disc = (x: number, y: number, r: number) =>
-  `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0Z`;
 const pill = (x: number, y: number, length: number, r: number) =>
   `M${x} ${y}h${length}a${r} ${r} 0 0 1 0 ${2 * r}h${-length}a${r} ${r} 0 0 1 0 ${-2 * r}Z`;
 

@@ -1,32 +1,19 @@
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { entryFields } from '@/dev/seed/entryFields';
 import { Refusal } from '@/domain/server/refusal';
-import { createRuntime, RuntimeContext } from '@/src/hooks/session/runtime';
 import { fakeBackend, HOUSEHOLD } from '../fakes/backend';
-import { fakeServices } from '../fakes/services';
-
-// The router's testing library brings Reanimated's own mock, which lacks this hook.
-Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => true });
-
-async function openApp(initialUrl: string, { backend } = fakeBackend()) {
-  const runtime = createRuntime({ backend, services: fakeServices() });
-  const wrapper = ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>;
-  renderRouter('./app', { initialUrl, wrapper });
-  for (let step = 0; step < 4; step++) await act(() => jest.advanceTimersByTimeAsync(100));
-}
+import { launch, pass } from './launch';
 
 async function press(name: string | RegExp, role = 'button') {
   const control = (await screen.findAllByRole(role, { name })).at(-1);
-  await act(async () => {
-    fireEvent.press(control);
-    await jest.advanceTimersByTimeAsync(100);
-  });
+  await act(async () => void fireEvent.press(control));
+  await pass(100);
 }
 
 it('shows a refused sign-in beside the form, and keeps the address', async () => {
   const server = fakeBackend(null);
   server.backend.call.mockRejectedValue(new Refusal('tooManyCodes', { minutes: 12 }));
-  await openApp('/', server);
+  await launch(server);
   fireEvent.changeText(screen.getByLabelText('E-mail address'), 'maya@example.com');
   await press('Send code');
   expect(await screen.findByText(/Try again in 12 min/)).toBeOnTheScreen();
@@ -35,7 +22,7 @@ it('shows a refused sign-in beside the form, and keeps the address', async () =>
 
 it('logs an expense from Home in three taps besides the digits', async () => {
   const server = fakeBackend();
-  await openApp('/', server);
+  await launch(server);
   for (const name of ['Add an entry', '1', '2', 'Decimal mark', '5']) await press(name);
   await press('Dining', 'radio');
   await press('Save expense');
@@ -50,10 +37,10 @@ it('settles the balance that it shows', async () => {
   server.add(
     HOUSEHOLD.space,
     'entries',
-    { id: 'shop', ...entryFields({ id: 'theo' }, HOUSEHOLD, { cost: '80' }) },
+    { id: 'shop', ...entryFields({ id: 'theo' }, HOUSEHOLD, { cost: '80', date: '2027-03-02' }) },
     'theo',
   );
-  await openApp('/together/household', server);
+  await launch({ ...server, link: '/together/household' });
   expect(screen.getByTestId('balance')).toHaveTextContent('You owe Theo$40.00');
   await press('Mark settled');
   expect(server.backend.call).toHaveBeenCalledWith(expect.objectContaining({ name: 'settle' }), {
@@ -75,6 +62,6 @@ it.each([
   ['/trips', 'Trips'],
   ['/me', 'Me'],
 ])('draws %s with native components', async (link, title) => {
-  await openApp(link);
+  await launch({ link });
   expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
 });

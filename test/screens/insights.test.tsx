@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { act, renderRouter, screen, within } from 'expo-router/testing-library';
+import { act, screen, within } from 'expo-router/testing-library';
 import fc from 'fast-check';
 import { FlatList } from 'react-native';
 import { entryFields } from '@/dev/seed/entryFields';
@@ -7,19 +7,15 @@ import { budgetIdOf } from '@/domain/budgets/budget';
 import { starterCategories } from '@/domain/ledger/starterCategories';
 import { ROOT } from '@/domain/records/space';
 import { sumOf } from '@/domain/values/money';
-import { createRuntime, RuntimeContext } from '@/src/hooks/session/runtime';
 import { en } from '@/src/locales/en';
 import { createFormat } from '@/src/utils/format';
 import { anyHistory, entry } from '../budgets/books';
 import { plainSum } from '../budgets/plainSum';
 import { fakeBackend, HOUSEHOLD, PERSONAL } from '../fakes/backend';
-import { fakeServices } from '../fakes/services';
 import '../seedProperties';
+import { launch, pass } from './launch';
 
 const TODAY = '2027-03-24';
-
-// Reanimated's own mock lacks it.
-jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
 
 function serverWith({ entries, budgets, monthStartDay, merges }) {
   const { backend, add } = fakeBackend();
@@ -33,23 +29,6 @@ function serverWith({ entries, budgets, monthStartDay, merges }) {
   return backend;
 }
 
-const pass = (milliseconds: number) =>
-  act(async () => void (await jest.advanceTimersByTimeAsync(milliseconds)));
-
-async function launch(backend) {
-  const silent = () => () => undefined;
-  const services = fakeServices({ push: { register: silent, onReceive: silent } });
-  const runtime = createRuntime({ backend, services });
-  function OnThatDay({ children }) {
-    // Rendering the router puts a new clock in place.
-    jest.setSystemTime(new Date(`${TODAY}T12:00`));
-    return <RuntimeContext value={runtime}>{children}</RuntimeContext>;
-  }
-  renderRouter('./app', { wrapper: OnThatDay });
-  for (let step = 0; step < 4; step++) await pass(100);
-  return services;
-}
-
 async function open(link: string) {
   await act(async () => router.navigate(link));
   await pass(100);
@@ -61,7 +40,7 @@ it(
   () =>
     fc.assert(
       fc.asyncProperty(anyHistory, async (history) => {
-        const services = await launch(serverWith(history));
+        const services = await launch({ backend: serverWith(history), today: TODAY });
         const cents = plainSum(history, TODAY);
         const spent = createFormat('en-US').money(cents, 'USD');
         const shownIn = (id: string) =>
@@ -101,7 +80,7 @@ it('shows the share of a past household, and adds up nothing that it has no rate
     const fields = entryFields({ id: 'maya' }, ledger, { cost: '100', date: TODAY, split });
     add(ledger.space, 'entries', { id: 'shop', ...fields });
   }
-  await launch(backend);
+  await launch({ backend, today: TODAY });
   await open('/insights');
 
   const card = screen.getByTestId('insights-share');

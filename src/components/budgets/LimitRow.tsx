@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { usedFraction, type CategoryStanding } from '@/domain/budgets/standing';
 import { GUTTER } from '@/src/constants/theme';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { useTheme } from '@/src/hooks/common/useTheme';
-import { HStack, Icon, Money, Ring, storedIcon, Text, Touchable, VStack } from '../common';
+import { HStack, Icon, Money, Ring, Row, storedIcon, Text, VStack } from '../common';
 import { standingLook } from './standingLook';
 
 const RING_SIZE = 44;
@@ -32,71 +31,45 @@ export function LimitRow({ category, spent, standing, currency, onPress }: Limit
   const { t } = useTranslation(undefined, { keyPrefix: 'budgets' });
   const format = useFormat();
   const look = standing && standingLook(standing);
-  const Frame = onPress ? Touchable : View;
   const use = t(!standing ? 'spent' : standing.carried ? 'spentOfCarried' : 'spentOf', {
     spent: format.money(spent, currency),
     limit: format.money(standing?.limit ?? 0, currency, { trim: true }),
     carried: format.money(standing?.carried ?? 0, currency, { trim: true, signed: true }),
   });
-  const state = look && t(`remainder.${look.state}`);
-  // Drawn, the amount and its word share a column; read out, they have to be neighbours.
-  const remainder = standing && `${format.money(Math.abs(standing.left), currency)} ${state}`;
-  const spoken = [category.name, use, remainder ?? (onPress && t('setLimit'))].filter(Boolean);
 
   return (
-    <Frame
+    <Row
       testID="limit-row"
-      accessible
-      aria-label={spoken.join(', ')}
+      leading={<LimitRing category={category} standing={standing} />}
+      title={category.name}
+      subtitle={use}
       onPress={onPress}
-      style={styles.row}
-    >
-      <LimitRing category={category} standing={standing} />
-      <VStack grow>
-        <HStack>
-          <Text weight="medium" numberOfLines={1} grow>
-            {category.name}
-          </Text>
-          {standing && (
+      trailing={
+        standing && look ? (
+          <VStack align="flex-end">
             <Money
               amount={Math.abs(standing.left)}
               currency={currency}
               variant="body"
               weight="semibold"
-              color={look?.alarm}
+              color={look.alarm}
+              fits={10}
             />
-          )}
-        </HStack>
-        <HStack wrap align="flex-start" justify="space-between">
-          <Text variant="caption" color="quiet">
-            {use}
-          </Text>
-          {look && (
-            <HStack gap={4} style={styles.state}>
+            <HStack gap={4}>
               {look.alarm && <Icon name="warning" size={12} color={look.alarm} />}
               <Text variant="caption" color={look.alarm ?? 'quiet'}>
-                {state}
+                {t(`remainder.${look.state}`)}
               </Text>
             </HStack>
-          )}
-        </HStack>
-      </VStack>
-      {!standing && onPress && (
-        <Text variant="secondary" weight="semibold" color="accent">
-          {t('setLimit')}
-        </Text>
-      )}
-    </Frame>
+          </VStack>
+        ) : (
+          onPress && (
+            <Text variant="secondary" weight="semibold" color="accent">
+              {t('setLimit')}
+            </Text>
+          )
+        )
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: GUTTER,
-    paddingVertical: 8,
-  },
-  state: { marginLeft: 'auto' },
-});

@@ -57,12 +57,12 @@ export function ItemRow({ couple, line, onToggle, onOpen }: ItemRowProps) {
           </Text>
         )}
       </Checkbox>
+      <Avatar {...personIn(couple, item.seat)} size={24} />
       <Touchable
         aria-label={t('couple.more', { text: item.text })}
         onPress={onOpen}
         style={styles.more}
       >
-        <Avatar {...personIn(couple, item.seat)} size={24} />
         <Icon name="ellipsis-vertical" size={14} color="quiet" />
       </Touchable>
     </HStack>
@@ -90,5 +90,5 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   ticked: { borderColor: colors.accent, backgroundColor: colors.accent },
   struck: { textDecorationLine: 'line-through' },
-  more: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 12, paddingRight: 8 },
+  more: { alignItems: 'center' },
 }));

@@ -59,7 +59,7 @@ test('a household limit warns offline, and reaches a partner whose app was close
   await refuseNotifications(maya);
   await maya.openTab('Plan');
   await maya.chooseLedger('Household');
-  await expect(maya.button('Groceries, $412.60 of $650, $237.40 left')).toBeVisible();
+  await expect(maya.button('Groceries $412.60 of $650 $237.40 left')).toBeVisible();
 
   await maya.goOffline();
   await maya.tap(/^Dining/);
