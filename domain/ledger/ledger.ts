@@ -14,7 +14,8 @@ export const privateLedgerSchema = z.strictObject({
   /** Empty for the personal ledger, which the catalogue names. */
   name: optionalText(MAX_NAME_LENGTH),
   currency: currencySchema,
-  timeZone: timeZoneSchema,
+  // The server looked it up when it made the ledger. Hermes takes some real zones for unknown.
+  timeZone: z.string().min(1).max(64),
   monthStartDay: z.int().min(1).max(31),
   archived: z.boolean(),
 });
