@@ -4,7 +4,8 @@ import type { Amount } from '@/domain/values/money';
 import { TYPE, type TypeVariant } from '@/src/constants/theme';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import type { MoneyStyle } from '@/src/utils/format';
-import { Text, type TextProps } from './Text';
+import { FittedText } from './FittedText';
+import type { TextProps } from './Text';
 
 /** The size at which a text takes no more room than `fits` characters of the variant would. */
 export const sizeToFit = (text: string, variant: TypeVariant, fits: number) => {
@@ -41,7 +42,7 @@ export function Money({
   const decimalsAt =
     smallDecimals && !trim && decimalsOf(currency) > 0 ? text.search(/[.,]\d+\D*$/) : -1;
   return (
-    <Text {...props} variant={variant} numberOfLines={1} adjustsFontSizeToFit style={[size, style]}>
+    <FittedText {...props} variant={variant} style={[size, style]}>
       {decimalsAt < 0 ? text : text.slice(0, decimalsAt)}
       {decimalsAt >= 0 && (
         <NativeText
@@ -50,6 +51,6 @@ export function Money({
           {text.slice(decimalsAt)}
         </NativeText>
       )}
-    </Text>
+    </FittedText>
   );
 }

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import type { Refusal } from '@/domain/server/refusal';
 import { RADIUS, TOUCH_SIZE } from '@/src/constants/theme';
 import { explain } from '@/src/hooks/common/feedback';
+import { useAnnouncement } from '@/src/hooks/common/useAnnouncement';
 import { useTheme } from '@/src/hooks/common/useTheme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -25,6 +26,7 @@ export function Notice({
 }: NoticeProps) {
   const { colors } = useTheme();
   const { ink, fill } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <HStack
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -1,7 +1,27 @@
-import { use, type ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { use, useEffect, useState, type ReactNode } from 'react';
+import { Modal, Platform } from 'react-native';
 import { CoverContext } from '@/src/hooks/lock/useCover';
 import { Covered } from './Covered';
+
+const HANDOVER = 100;
+let overlaysUp = 0;
+
+/**
+ * iOS refuses to present a modal while the last one is still leaving, and React Native never
+ * tries again. So one that may be replacing another gives it a moment to go.
+ */
+function useTurn(): boolean {
+  const [ready, setReady] = useState(() => Platform.OS !== 'ios' || overlaysUp === 0);
+  useEffect(() => {
+    overlaysUp++;
+    const timer = setTimeout(() => setReady(true), HANDOVER);
+    return () => {
+      overlaysUp--;
+      clearTimeout(timer);
+    };
+  }, []);
+  return ready;
+}
 
 interface OverlayProps {
   label: string;
@@ -18,6 +38,7 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps) {
   const cover = use(CoverContext);
   return (
     <Modal
+      visible={useTurn()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

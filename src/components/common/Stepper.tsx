@@ -23,7 +23,7 @@ export function Stepper({ label, unit = 'month', onStep, atEnd }: StepperProps) 
         plain
         onPress={() => onStep(-1)}
       />
-      <Text aria-live="polite" weight="semibold" align="center" grow>
+      <Text accessibilityLiveRegion="polite" weight="semibold" align="center" grow>
         {label}
       </Text>
       <IconButton

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { RADIUS } from '@/src/constants/theme';
+import { useAnnouncement } from '@/src/hooks/common/useAnnouncement';
 import { themedStyles } from '@/src/hooks/common/useTheme';
 import { Icon } from './Icon';
 import { Input, type InputProps } from './Input';
@@ -13,12 +14,15 @@ interface LabelledProps {
   hint?: string;
 }
 
-export const FieldError = ({ message }: { message: string | undefined }) =>
-  !!message && (
-    <Text role="alert" aria-live="polite" variant="secondary" color="danger">
+export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
+  if (!message) return null;
+  return (
+    <Text role="alert" accessibilityLiveRegion="polite" variant="secondary" color="danger">
       {message}
     </Text>
   );
+}
 
 /** A control with its label above, and its error or hint below. */
 export const Labelled = ({

@@ -10,6 +10,7 @@ export { Dialog, LeaveDialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { Fab, FAB_CLEARANCE } from './Fab';
 export { Fact } from './Fact';
+export { FittedText } from './FittedText';
 export { AmountField, FormField } from './FormField';
 export { Header, TabHeader } from './Header';
 export { Icon, storedIcon, type IconName } from './Icon';

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { GUTTER, MAX_WIDTH } from '@/src/constants/theme';
+import { useAnnouncement } from '@/src/hooks/common/useAnnouncement';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { themedStyles } from '@/src/hooks/common/useTheme';
-import { HStack, sizeToFit, Text } from '../common';
+import { FittedText, HStack, sizeToFit } from '../common';
 import { Recognised } from './Recognised';
 
 const ROOM_FOR_CHIPS = 170;
@@ -26,6 +27,7 @@ export function TypedAmount({ text, currency, recognised = false, children }: Ty
   const [styles, format, { width, fontScale }] = [useStyles(), useFormat(), useWindowDimensions()];
   const money = format.inCurrency(Number(text), currency, text.split('.')[1]?.length ?? 0);
   const shown = text.endsWith('.') ? money.replace(/\d(?=\D*$)/, `$&${format.decimalMark}`) : money;
+  useAnnouncement(text && money);
 
   const row = Math.min(width, MAX_WIDTH) - 2 * GUTTER;
   const fitsBeside = (row - ROOM_FOR_CHIPS * fontScale) / CHARACTER_WIDTH;
@@ -42,16 +44,14 @@ export function TypedAmount({ text, currency, recognised = false, children }: Ty
         style={alone ? styles.alone : styles.beside}
       >
         <Recognised on={recognised}>
-          <Text
+          <FittedText
             testID="typed-amount"
             variant="hero"
             color={text ? 'text' : 'quiet'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
             style={sizeToFit(shown, 'hero', alone ? row / CHARACTER_WIDTH : fitsBeside)}
           >
             {shown}
-          </Text>
+          </FittedText>
         </Recognised>
         {!recognised && <View style={styles.caret} />}
       </HStack>

@@ -11,7 +11,13 @@ export function BusyScreen({ message }: { message: string }) {
     <Screen header={<Header title={t('imports.title')} />}>
       <VStack grow gap={16} justify="center">
         <ActivityIndicator size="large" color={colors.accent} aria-label={t('common.loading')} />
-        <Text role="status" aria-live="polite" color="quiet" align="center" numberOfLines={3}>
+        <Text
+          role="status"
+          accessibilityLiveRegion="polite"
+          color="quiet"
+          align="center"
+          numberOfLines={3}
+        >
           {message}
         </Text>
       </VStack>

@@ -4,7 +4,7 @@ import { listItemSchema } from '@/domain/couple/lists';
 import { useLines } from '@/src/hooks/couple/useLists';
 import type { Couple } from '@/src/hooks/household/useCouple';
 import { useOpenPage } from '@/src/hooks/household/useOpenPage';
-import { Card, HStack, IconTile, Text, Touchable, VStack } from '../common';
+import { Card, FittedText, HStack, IconTile, Text, Touchable, VStack } from '../common';
 import { LIST_LOOKS } from '../couple/looks';
 
 /** A tile for each list, with how much is open on it. */
@@ -23,9 +23,9 @@ export function ListTiles({ couple }: { couple: Couple }) {
             <Card gap={8} style={styles.tile}>
               <IconTile {...LIST_LOOKS[tab]} size={36} />
               <VStack>
-                <Text variant="secondary" weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
+                <FittedText variant="secondary" weight="semibold">
                   {t(`couple.tabs.${tab}`)}
-                </Text>
+                </FittedText>
                 <Text variant="caption" color="quiet">
                   {lines ? state : t('common.loading')}
                 </Text>

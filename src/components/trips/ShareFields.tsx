@@ -40,7 +40,7 @@ function WeightStepper({ person: { id, label: name }, draft, onChange }: PersonF
         disabled={weight <= 1}
         onPress={step(-1)}
       />
-      <Text aria-live="polite" weight="semibold" figures>
+      <Text accessibilityLiveRegion="polite" weight="semibold" figures>
         {t('weight', { weight })}
       </Text>
       <IconButton

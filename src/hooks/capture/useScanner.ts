@@ -1,9 +1,11 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
 import { prefillOfReceipt } from '@/domain/capture/receiptPrefill';
 import type { Prefill } from '@/domain/ledger/entryDraft';
 import { parseReceipt } from '@/domain/receipts/parseReceipt';
+import { pause } from '@/src/utils/pause';
 import { useAction } from '../common/useAction';
 import { useFormat } from '../common/useFormat';
 import { useToday } from '../common/useToday';
@@ -11,6 +13,7 @@ import { useServices } from '../session/runtime';
 
 /** Enough for a till's small print. The long side is free, since receipts can be very long. */
 const SHORT_SIDE = 1600;
+const PICKER_EXIT = 700;
 
 export interface Scan {
   /** Null when no picture could be made. */
@@ -32,8 +35,12 @@ async function resized(uri: string): Promise<string> {
 }
 
 async function pickFromLibrary() {
-  const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
-  return assets?.[0];
+  try {
+    return (await launchImageLibraryAsync({ mediaTypes: ['images'] })).assets?.[0];
+  } finally {
+    // iOS answers before its picker has slid away, and a modal closed under it stays up for good.
+    if (Platform.OS === 'ios') await pause(PICKER_EXIT);
+  }
 }
 
 /** Gets a photo and reads it. A failure at any step is reported as a scan with nothing read. */
