@@ -62,9 +62,11 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
-    'expo-localization',
+    // Android would otherwise mirror the keypad and the digits of a code on an Arabic or Hebrew phone.
+    ['expo-localization', { supportsRTL: false }],
     'expo-iap',
     './plugins/withFreshLinks',
+    './plugins/withNotificationIcon',
     'expo-web-browser',
     ['expo-secure-store', { faceIDPermission }],
     ['expo-local-authentication', { faceIDPermission }],

@@ -51,6 +51,11 @@ export async function checkAndroidProject(folder: string) {
     Number(property('AsyncStorage_db_size_in_MB')) >= MEGABYTES_NEEDED,
     'AsyncStorage is too small for 100,000 entries.',
   );
+  assert.match(read('app/src/main/res/values/strings.xml'), /_supportsRTL"[^>]*>false</);
+  assert(
+    existsSync(path.join(folder, 'app/src/main/res/drawable-xxxhdpi/notification.png')),
+    'Android lacks the notification icon.',
+  );
 
   const activity = await AndroidConfig.Paths.getMainActivityAsync(path.dirname(folder));
   assert.match(activity.contents, /LAUNCHED_FROM_HISTORY.*super\.onCreate/s);

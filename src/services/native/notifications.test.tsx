@@ -64,6 +64,12 @@ it.each([
   expect(native.displayNotification).toHaveBeenCalledTimes(allowed ? 1 : 0);
 });
 
+if (onAndroid) {
+  it('names the status bar’s icon, since the launcher’s would be drawn as a blank disc', async () => {
+    expect((await displayed()).android.smallIcon).toBe('notification');
+  });
+}
+
 it('shows typed text as text, with a button that opens the app', async () => {
   if (onAndroid) {
     expect(await displayed()).toMatchObject({

@@ -69,6 +69,7 @@ async function prepare({
     data: { ...(route && { route }), ...(action && { buttonRoute: action.route }) },
     android: {
       channelId: topic,
+      smallIcon: 'notification',
       pressAction: { id: 'default' },
       actions: action
         ? [{ title: action.label, pressAction: { id: BUTTON, launchActivity: 'default' } }]

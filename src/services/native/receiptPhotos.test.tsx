@@ -1,45 +1,13 @@
+import { disk } from '@/test/fakes/fileSystem';
 import { receiptPhotos } from './receiptPhotos';
 
-const mockDisk = new Set<string>();
-
-// Like the real one, it refuses to overwrite, to copy into no folder, and to delete what is not there.
-jest.mock('expo-file-system', () => {
-  class Item {
-    uri: string;
-    constructor(...parts) {
-      this.uri = parts.map((part) => part.uri ?? part).join('/');
-    }
-    get exists() {
-      return mockDisk.has(this.uri);
-    }
-    create({ idempotent = false } = {}) {
-      if (this.exists && !idempotent) throw new Error('Already exists');
-      mockDisk.add(this.uri);
-    }
-    copy(target) {
-      if (!this.exists || !mockDisk.has(target.uri.replace(/\/[^/]*$/, ''))) {
-        throw new Error('No such file');
-      }
-      target.create();
-    }
-    list() {
-      if (!this.exists) throw new Error('No such folder');
-      const inside = [...mockDisk].filter((uri) => uri.startsWith(`${this.uri}/`));
-      return inside.map((uri) => ({ name: uri.split('/').at(-1) }));
-    }
-    delete() {
-      if (!this.exists) throw new Error('No such file');
-      for (const uri of mockDisk) if (uri.startsWith(this.uri)) mockDisk.delete(uri);
-    }
-  }
-  return { File: Item, Directory: Item, Paths: { document: 'documents', cache: 'cache' } };
-});
+jest.mock('expo-file-system', () => jest.requireActual('@/test/fakes/fileSystem').fileSystem);
 
 const TAKEN = 'cache/ImageManipulator/a.jpg';
 
 beforeEach(() => {
-  mockDisk.clear();
-  ['cache/ImageManipulator', TAKEN, 'documents/other.jpg'].forEach((uri) => mockDisk.add(uri));
+  disk.clear();
+  ['cache/ImageManipulator', TAKEN, 'documents/other.jpg'].forEach((uri) => disk.add(uri));
 });
 
 it('keeps a photo, again when a save is retried, and removes it', async () => {
@@ -62,5 +30,5 @@ it('clears the temporary copies too, and nothing else', async () => {
   await receiptPhotos.keep('one', TAKEN);
   await receiptPhotos.clear();
   expect(await receiptPhotos.names()).toEqual([]);
-  expect([...mockDisk]).toEqual(['documents/other.jpg']);
+  expect([...disk]).toEqual(['documents/other.jpg']);
 });

@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { SECOND } from '@/domain/values/duration';
+import { pause } from '@/src/utils/pause';
 import type { SharedFile, Sharing } from '../sharing';
 
 const APPLE_TYPES: Record<SharedFile['type'], string> = {
@@ -18,7 +20,9 @@ export const sharing: Sharing = {
     const file = new File(folder(), name.replace(/[\\/:*?"<>|#%\s]+/g, '-'));
     file.create();
     file.write(content);
-    await shareAsync(file.uri, { mimeType: type, UTI: APPLE_TYPES[type] });
+    const sheet = shareAsync(file.uri, { mimeType: type, UTI: APPLE_TYPES[type] });
+    // A failure to open comes at once. iOS never answers when an app is chosen and then cancelled.
+    await Promise.race([sheet, pause(SECOND)]);
   },
 
   async clear() {
