@@ -3,6 +3,8 @@ import type { Shelf } from './shelf';
 
 /** Small things that an account keeps on this device only. They go at sign-out with the rest. */
 export class LocalValues {
+  private closed = false;
+
   constructor(
     private readonly shelf: Shelf,
     private readonly store: RecordStore,
@@ -19,6 +21,10 @@ export class LocalValues {
   /** On a full device the value still holds until the app closes. */
   async set(key: string, value: unknown) {
     this.store.setState(({ local }) => ({ local: { ...local, [key]: value } }));
-    await Promise.allSettled([this.shelf.write([[key, value]])]);
+    if (!this.closed) await Promise.allSettled([this.shelf.write([[key, value]])]);
+  }
+
+  close() {
+    this.closed = true;
   }
 }

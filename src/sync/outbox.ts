@@ -23,6 +23,9 @@ const isPage = (value: unknown): value is Queued[] =>
 
 const shardKeysOf = ({ edit, envelope }: Queued) => shardsOf(edit, envelope).map(shardKey);
 
+/** The app's own change to a record, which holds nothing that a person could want back. */
+const isAdjustment = ({ edit }: Queued) => edit.yields && edit.baseVersion !== null;
+
 /** The edits that the server has not accepted yet, in order, kept across restarts. */
 export class Outbox {
   /** Only what has reached storage, and so may be sent. */
@@ -95,8 +98,14 @@ export class Outbox {
     return this.replace(items, () => []);
   }
 
+  /** Each takes the place of the refused edits it was made on, so that a record is offered once. */
   refuse(items: Queued[], refusal: RefusalReason) {
-    return this.replace(items, (item) => [{ ...item, refusal }]);
+    const kept = items.filter((item) => !isAdjustment(item));
+    const history = new Set(kept.flatMap(({ envelope }) => envelope.editIds));
+    const outdated = this.refused().filter(({ edit }) => history.has(edit.id));
+    return this.replace([...outdated, ...items], (item) =>
+      kept.includes(item) ? [{ ...item, refusal }] : [],
+    );
   }
 
   async forgetDamaged() {

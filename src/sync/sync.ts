@@ -50,6 +50,7 @@ export class Sync {
   private readonly followers: Followers;
   private readonly firstRecentMonth: Month;
   private connected = true;
+  private closed = false;
   private storageFull = false;
 
   private constructor(private readonly options: SyncOptions) {
@@ -115,7 +116,10 @@ export class Sync {
     await switching;
   }
 
+  /** Work that outlasts this stores nothing, or it would outlast a sign-out too. */
   async close() {
+    this.closed = true;
+    this.local.close();
     this.followers.stop();
     this.sender.stop();
     await Promise.all([this.mirror.close(), this.outbox.idle()]);
@@ -198,6 +202,7 @@ export class Sync {
   }
 
   private async enqueue(items: Queued[]) {
+    if (this.closed) throw new Refusal('signedOut');
     const keys = items.flatMap(({ edit, envelope }) => shardsOf(edit, envelope).map(shardKey));
     await Promise.all([this.outbox.add(items), this.mirror.load(keys)]);
     if (this.connected) this.sender.wake();

@@ -170,9 +170,11 @@ describe('accounts', () => {
     await serverHolds(maya, ['Mirrored', 'Queued']);
   });
 
-  it('leaves nothing on the device after signing out', async () => {
-    const { storage, session } = await withQueuedEdit();
+  it('leaves nothing on the device after signing out, though work was under way', async () => {
+    const { maya, storage, session } = await withQueuedEdit();
+    const { sync } = session.store.getState().signedIn;
     await session.signOut();
+    await Promise.allSettled([log(sync, maya, 'Rent'), sync.local.set('rates', [])]);
     expect([...storage.values]).toEqual([]);
   });
 });

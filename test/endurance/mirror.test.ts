@@ -5,7 +5,7 @@ import { ROOT } from '@/domain/records/space';
 import { MINUTE } from '@/domain/values/duration';
 import { records } from '@/functions/src/platform/records';
 import type { Remote } from '@/src/api/remote';
-import { creating, saving } from '@/src/sync/changes';
+import { adjusting, creating, deleting, saving } from '@/src/sync/changes';
 import { times } from '../functions/support';
 import { addDevice, eventually } from './device';
 
@@ -150,6 +150,25 @@ it('steps over one refused edit in a batch, which then counts in no sum', async 
   ]);
   expect(await records(maya.space, 'entries').list()).toHaveLength(8);
   await holds(sync, maya.space, 8);
+});
+
+it('offers a refused entry back once, as its author last left it', async () => {
+  const { maya, household } = await addCouple();
+  const sync = await (await addDevice(maya)).open({ connected: false });
+  const costing = (cost: string) => entryFields(maya, household, { cost });
+  await sync.commit(saving(household.space, 'entries', 'shop', costing('10')));
+  await sync.commit(saving(household.space, 'entries', 'shop', costing('12')));
+  await sync.commit(adjusting(household.space, 'entries', 'shop', costing('13')));
+  await sync.commit(saving(household.space, 'entries', 'mistake', costing('5')));
+  await sync.commit(deleting(household.space, 'entries', 'mistake'));
+  await changeRecord(ROOT, 'households', household.id, { status: 'ended' });
+  await sync.setConnected(true);
+  await sync.allSent();
+
+  expect(sync.store.getState().refused).toMatchObject([
+    { edit: { recordId: 'shop', fields: { amount: -1200 } } },
+    { edit: { recordId: 'mistake', deleted: true } },
+  ]);
 });
 
 it('sends a typed entry ahead of rows that are being imported', async () => {
