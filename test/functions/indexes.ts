@@ -62,3 +62,14 @@ export function missingIndexFor(
     ? null
     : `${source.collectionId} (${scope}): ${needed.join(', ')}`;
 }
+
+/** Its filters, sort orders and parent, counted for each alternative. Real Firestore allows 100. */
+export function partsOf({ where, orderBy = [] }: any): number {
+  const filters = filtersOf(where);
+  const ranges = filters.filter(({ op }) => !EQUALITIES.includes(op));
+  const sorted = [...orderBy, ...ranges].map(({ field }) => field.fieldPath);
+  return filters.reduce(
+    (parts, { value }) => parts * (value?.arrayValue?.values.length ?? 1),
+    filters.length + new Set([...sorted, '__name__']).size + 1,
+  );
+}

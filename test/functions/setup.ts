@@ -1,8 +1,8 @@
 import { getFirestore, Query } from 'firebase-admin/firestore';
 import '@/dev/seed/server';
-import { missingIndexFor } from './indexes';
+import { missingIndexFor, partsOf } from './indexes';
 
-// Every query that a test makes the functions run is held against firestore.indexes.json.
+// Every query that a test makes the functions run is held against the indexes and the size limit.
 const missing = new Set<string | null>();
 const aggregatePrototype = Object.getPrototypeOf(getFirestore().collection('any').count());
 const { toProto: queryToProto } = Query.prototype as any;
@@ -12,6 +12,7 @@ let inAggregate = false;
 Object.assign(Query.prototype, {
   toProto(...args) {
     const request = queryToProto.apply(this, args);
+    expect(partsOf(request.structuredQuery)).toBeLessThanOrEqual(100);
     if (!inAggregate) missing.add(missingIndexFor(request.structuredQuery));
     return request;
   },

@@ -9,8 +9,9 @@ import { chunk } from '@/domain/values/lists';
 import { negate, sumOf } from '@/domain/values/money';
 import { records } from '../platform/records';
 
-// Firestore allows a query 30 alternatives, and each category is asked for in every kind.
-const CATEGORIES_A_QUERY = Math.floor(30 / SPENDING_KINDS.length);
+// Firestore allows a query 100 filters, sort orders and parents, counted over its alternatives.
+// Each category is an alternative in every kind, and each alternative has up to ten of those.
+const CATEGORIES_A_QUERY = Math.floor(100 / 10 / SPENDING_KINDS.length);
 
 /** Has Firestore sum the spending against a limit. The sums all see one moment, and lock nothing. */
 export function readLimitStanding(
