@@ -162,7 +162,7 @@ service cloud.firestore {
           && isSharedEntry(next(), householdId) && isFiledByDate(next())
           && (resource == null
             ? next().importId == null || isInOpenImport(next())
-            : keeps(['importId']));
+            : keeps(['importId']) && next().months.hasAll(resource.data.months));
       }
 
       match /supersededEdits/{editId} {
@@ -452,7 +452,7 @@ service cloud.firestore {
       return d.keys().hasOnly(envelopeKeys().concat(['goalId', 'amount', 'date', 'note', 'seat']))
         && d.goalId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
         && d.amount is int && d.amount >= -9999999999999 && d.amount <= 9999999999999
-        && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && d.date.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)')
         && d.note is string && d.note.size() <= 280
         && (d.seat == null || d.seat in ['a', 'b']);
     }
@@ -461,7 +461,7 @@ service cloud.firestore {
       return d.keys().hasOnly(envelopeKeys().concat(['seat', 'title', 'date', 'yearly', 'picture']))
         && d.seat in ['a', 'b']
         && d.title is string && d.title.size() >= 1 && d.title.size() <= 80
-        && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && d.date.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)')
         && d.yearly is bool
         && d.picture in ['rings', 'balloons', 'plane'];
     }
@@ -472,11 +472,11 @@ service cloud.firestore {
         && d.currency.matches('[A-Z]{3}')
         && d.amountHome is int && d.amountHome >= -9999999999999 && d.amountHome <= 9999999999999
         && d.fxRate.matches('[0-9]{1,14}([.][0-9]{1,20})?')
-        && (d.rateDate == null || d.rateDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
+        && (d.rateDate == null || d.rateDate.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)'))
         && d.rateSource in ['same', 'table', 'pending', 'typed', 'charged']
         && d.ledgerId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
         && d.kind in ['expense', 'refund', 'income', 'transfer']
-        && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && d.date.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)')
         && d.payee is string && d.payee.size() <= 240
         && d.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
         && d.note is string && d.note.size() <= 1000
@@ -491,7 +491,7 @@ service cloud.firestore {
       return d.keys().hasOnly(envelopeKeys().concat(['entryId', 'seat', 'suggestion', 'answer']))
         && d.entryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
         && d.seat in ['a', 'b']
-        && (d.suggestion == null || d.suggestion.keys().hasOnly(['month', 'currency', 'size', 'payee', 'date', 'categoryId', 'paidBy', 'split', 'message']) && d.suggestion.month.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])') && d.suggestion.currency.matches('[A-Z]{3}') && (d.suggestion.size == null || d.suggestion.size is int && d.suggestion.size >= 1 && d.suggestion.size <= 9999999999999) && (d.suggestion.payee == null || d.suggestion.payee is string && d.suggestion.payee.size() <= 240) && (d.suggestion.date == null || d.suggestion.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')) && (d.suggestion.categoryId == null || d.suggestion.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')) && (d.suggestion.paidBy == null || d.suggestion.paidBy in ['a', 'b', 'joint']) && (d.suggestion.split == null || d.suggestion.split.keys().hasOnly(['mode', 'shareA']) && d.suggestion.split.mode in ['equal', 'percent', 'income', 'exact'] && d.suggestion.split.shareA is int && d.suggestion.split.shareA >= 0 && d.suggestion.split.shareA <= 9999999999999) && d.suggestion.message.matches('[\\s\\S]{0,140}'))
+        && (d.suggestion == null || d.suggestion.keys().hasOnly(['month', 'currency', 'size', 'payee', 'date', 'categoryId', 'paidBy', 'split', 'message']) && d.suggestion.month.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])') && d.suggestion.currency.matches('[A-Z]{3}') && (d.suggestion.size == null || d.suggestion.size is int && d.suggestion.size >= 1 && d.suggestion.size <= 9999999999999) && (d.suggestion.payee == null || d.suggestion.payee is string && d.suggestion.payee.size() <= 240) && (d.suggestion.date == null || d.suggestion.date.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)')) && (d.suggestion.categoryId == null || d.suggestion.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')) && (d.suggestion.paidBy == null || d.suggestion.paidBy in ['a', 'b', 'joint']) && (d.suggestion.split == null || d.suggestion.split.keys().hasOnly(['mode', 'shareA']) && d.suggestion.split.mode in ['equal', 'percent', 'income', 'exact'] && d.suggestion.split.shareA is int && d.suggestion.split.shareA >= 0 && d.suggestion.split.shareA <= 9999999999999) && d.suggestion.message.matches('[\\s\\S]{0,140}'))
         && (d.answer == null || d.answer.keys().hasOnly(['to', 'accepted']) && d.answer.to.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}') && d.answer.accepted is bool);
     }
 
@@ -504,7 +504,7 @@ service cloud.firestore {
         && d.details is string && d.details.size() <= 1000
         && (d.price == null || d.price is int && d.price >= 1 && d.price <= 9999999999999)
         && d.currency.matches('[A-Z]{3}')
-        && (d.date == null || d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
+        && (d.date == null || d.date.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)'))
         && d.bought is bool;
     }
 
@@ -515,7 +515,7 @@ service cloud.firestore {
         && d.hue in ['blue', 'green', 'coral', 'amber', 'teal', 'violet', 'pink', 'slate']
         && d.target is int && d.target >= 1 && d.target <= 9999999999999
         && d.currency.matches('[A-Z]{3}')
-        && (d.dueDate == null || d.dueDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
+        && (d.dueDate == null || d.dueDate.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)'))
         && d.status in ['active', 'finished'];
     }
 
@@ -536,7 +536,7 @@ service cloud.firestore {
         && d.text is string && d.text.size() >= 1 && d.text.size() <= 240
         && (d.price == null || d.price is int && d.price >= 1 && d.price <= 9999999999999)
         && d.order is int && d.order >= 0
-        && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+        && d.date.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)');
     }
 
     function merchantRulesShape(d) {
@@ -553,9 +553,9 @@ service cloud.firestore {
         && d.currency.matches('[A-Z]{3}')
         && d.amountHome is int && d.amountHome >= 0 && d.amountHome <= 9999999999999
         && d.fxRate.matches('[0-9]{1,14}([.][0-9]{1,20})?')
-        && (d.rateDate == null || d.rateDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
+        && (d.rateDate == null || d.rateDate.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)'))
         && d.rateSource in ['same', 'table', 'pending', 'typed', 'charged']
-        && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && d.date.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)')
         && d.from.matches('p[0-9]{3}');
     }
 
@@ -588,7 +588,7 @@ service cloud.firestore {
         && d.currency.matches('[A-Z]{3}')
         && d.amountHome is int && d.amountHome >= -9999999999999 && d.amountHome <= 9999999999999
         && d.fxRate.matches('[0-9]{1,14}([.][0-9]{1,20})?')
-        && (d.rateDate == null || d.rateDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
+        && (d.rateDate == null || d.rateDate.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)'))
         && d.rateSource in ['same', 'table', 'pending', 'typed', 'charged']
         && d.ledgerId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
         && d.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
@@ -598,8 +598,8 @@ service cloud.firestore {
         && d.payee is string && d.payee.size() >= 1 && d.payee.size() <= 240
         && d.interval in ['weekly', 'fortnightly', 'monthly', 'yearly']
         && d.anchorDay is int && d.anchorDay >= 1 && d.anchorDay <= 31
-        && d.nextDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
-        && (d.endDate == null || d.endDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
+        && d.nextDate.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)')
+        && (d.endDate == null || d.endDate.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)'))
         && d.active is bool;
     }
 
@@ -621,7 +621,7 @@ service cloud.firestore {
     function streakShape(d) {
       return d.keys().hasOnly(envelopeKeys().concat(['days', 'lastLogDate']))
         && d.days is int && d.days >= 1 && d.days <= 100000
-        && d.lastLogDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+        && d.lastLogDate.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)');
     }
 
     function supersededEditsShape(d) {
@@ -630,11 +630,11 @@ service cloud.firestore {
         && d.currency.matches('[A-Z]{3}')
         && d.amountHome is int && d.amountHome >= -9999999999999 && d.amountHome <= 9999999999999
         && d.fxRate.matches('[0-9]{1,14}([.][0-9]{1,20})?')
-        && (d.rateDate == null || d.rateDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
+        && (d.rateDate == null || d.rateDate.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)'))
         && d.rateSource in ['same', 'table', 'pending', 'typed', 'charged']
         && d.ledgerId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
         && d.kind in ['expense', 'refund', 'income', 'transfer']
-        && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && d.date.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)')
         && d.payee is string && d.payee.size() <= 240
         && d.categoryId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
         && d.note is string && d.note.size() <= 1000
@@ -665,7 +665,7 @@ service cloud.firestore {
         && d.seat in ['a', 'b']
         && d.state in ['open', 'done', 'cleared']
         && (d.after == null || d.after.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'))
-        && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+        && d.date.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)');
     }
 
     function tripExpensesShape(d) {
@@ -674,9 +674,9 @@ service cloud.firestore {
         && d.currency.matches('[A-Z]{3}')
         && d.amountHome is int && d.amountHome >= 0 && d.amountHome <= 9999999999999
         && d.fxRate.matches('[0-9]{1,14}([.][0-9]{1,20})?')
-        && (d.rateDate == null || d.rateDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
+        && (d.rateDate == null || d.rateDate.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)'))
         && d.rateSource in ['same', 'table', 'pending', 'typed', 'charged']
-        && d.date.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && d.date.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)')
         && d.title is string && d.title.size() <= 160
         && (d.payer == null || d.payer.matches('p[0-9]{3}'))
         && d.participants is list && d.participants.size() >= 1 && d.participants.size() <= 50 && d.participants.join(' ').matches('((p[0-9]{3})( (p[0-9]{3}))*)?') && d.participants.join('').matches('[^ ]*')

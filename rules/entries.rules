@@ -37,7 +37,7 @@ match /households/{householdId} {
       && isSharedEntry(next(), householdId) && isFiledByDate(next())
       && (resource == null
         ? next().importId == null || isInOpenImport(next())
-        : keeps(['importId']));
+        : keeps(['importId']) && next().months.hasAll(resource.data.months));
   }
 
   match /supersededEdits/{editId} {

@@ -1,23 +1,27 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { entryFieldsSchema, type Entry } from '../ledger/entry';
 import { isLive } from '../records/envelope';
 
-/** What a partner can see of an entry. Parsing an entry with it drops the rest. */
-export const entryFactsSchema = z.object(
-  entryFieldsSchema.pick({
-    amount: true,
-    currency: true,
-    amountHome: true,
-    kind: true,
-    payee: true,
-    date: true,
-    categoryId: true,
-    paidBy: true,
-    split: true,
-    note: true,
-  }).shape,
-);
+/** What a partner can see of an entry. */
+export const entryFactsSchema = entryFieldsSchema.pick({
+  amount: true,
+  currency: true,
+  amountHome: true,
+  kind: true,
+  payee: true,
+  date: true,
+  categoryId: true,
+  paidBy: true,
+  split: true,
+  note: true,
+});
 export type EntryFacts = z.infer<typeof entryFactsSchema>;
+
+/** Picked and not parsed: whatever the rules admitted counts in the balance, so it must be logged. */
+export const factsOf = (entry: EntryFacts) =>
+  Object.fromEntries(
+    Object.entries(entry).filter(([field]) => field in entryFactsSchema.shape),
+  ) as EntryFacts;
 
 const sameAmount = (a: EntryFacts, b: EntryFacts) =>
   Math.abs(a.amount) === Math.abs(b.amount) && a.currency === b.currency;
@@ -41,14 +45,14 @@ export const changedAspects = (before: EntryFacts, after: EntryFacts): EntryAspe
 
 /** What one write did to a shared entry, or null if it changed nothing that a partner can see. */
 export function entryChange(before: Entry | undefined, after: Entry) {
-  const entry = entryFactsSchema.parse(after);
+  const entry = factsOf(after);
   if (!before || !isLive(before)) {
     if (!isLive(after)) return null;
     const added = after.recurringId ? 'recur' : 'create';
     return { action: before ? 'restore' : added, entry, before: null } as const;
   }
 
-  const earlier = entryFactsSchema.parse(before);
+  const earlier = factsOf(before);
   if (!isLive(after)) return { action: 'delete', entry: earlier, before: null } as const;
   if (changedAspects(earlier, entry).length === 0) return null;
   return { action: 'edit', entry, before: earlier } as const;

@@ -16,7 +16,14 @@ export interface DayRange {
   last: Day;
 }
 
-const DAY = /^(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$/;
+// The whole calendar is in the pattern, because the Firestore rules are written from it.
+const IN_EVERY_YEAR = [
+  '(0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])',
+  '(0[13-9]|1[0-2])-(29|30)',
+  '(0[13578]|1[02])-31',
+].join('|');
+const LEAP_YEAR = '(19|20|21)(0[48]|[2468][048]|[13579][26])|2000';
+const DAY = new RegExp(`^((19|20|21)[0-9]{2}-(${IN_EVERY_YEAR})|(${LEAP_YEAR})-02-29)$`);
 
 /** Local noon, which every daylight-saving change leaves on the same day. */
 export const toLocalDate = (day: Day): Date =>
@@ -36,8 +43,7 @@ export const daysInMonth = (month: Month): number => getDaysInMonth(toLocalDate(
 export const dayInMonth = (month: Month, number: number): Day =>
   `${month}-${String(Math.min(number, daysInMonth(month))).padStart(2, '0')}`;
 
-export const isDay = (text: string): boolean =>
-  DAY.test(text) && (dayOfMonth(text) <= 28 || dayOfMonth(text) <= daysInMonth(monthOf(text)));
+export const isDay = (text: string): boolean => DAY.test(text);
 
 export const addDays = (day: Day, count: number): Day =>
   fromLocalDate(addCalendarDays(toLocalDate(day), count));
@@ -60,7 +66,7 @@ export function monthsOf({ first, last }: DayRange): Month[] {
   return months;
 }
 
-export const daySchema = z.string().regex(DAY, 'dayInvalid').refine(isDay, 'dayInvalid');
+export const daySchema = z.string().regex(DAY, 'dayInvalid');
 export const monthSchema = z.string().regex(/^(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])$/);
 /** Milliseconds since 1970. */
 export const instantSchema = z.int().min(0);

@@ -90,6 +90,18 @@ describe('days', () => {
     expect(['2028-02-29', '2027-02-29', '2027-13-01'].map(isDay)).toEqual([true, false, false]);
   });
 
+  it('knows every day of three centuries, and no other', () => {
+    const wrong = [];
+    for (let month = '1900-01'; month < '2200'; month = addMonths(month, 1)) {
+      const last = dayInMonth(month, 31);
+      for (let number = 0; number <= 32; number++) {
+        const day = `${month}-${String(number).padStart(2, '0')}`;
+        if (isDay(day) !== (number > 0 && day <= last)) wrong.push(day);
+      }
+    }
+    expect(wrong).toEqual([]);
+  });
+
   it('adds and counts days consistently', () => {
     fc.assert(
       fc.property(fc.integer({ min: -9000, max: 9000 }), (count) => {

@@ -77,6 +77,14 @@ describe('the entry trigger', () => {
     expect(await log()).toMatchObject([{ action: 'edit' }, { action: 'edit' }]);
   });
 
+  it('cannot be silenced by what the rules admit and no form would', async () => {
+    const { version, deliver, log } = await setUp();
+    const odd = { currency: 'ZZZ', payee: 'x'.repeat(200) };
+    await deliver(null, version(1, odd));
+    await deliver(version(1, odd), version(2, { cost: '900' }));
+    expect(await log()).toMatchObject([{ entry: odd }, { action: 'edit', before: odd }]);
+  });
+
   it('logs nothing for what only the server does, or for a change that nobody can see', async () => {
     const { version, deliver, log } = await setUp();
     const stored = version(1, {});

@@ -37,6 +37,7 @@ it.each([
   ['an expense that adds money', { amount: 1250, amountHome: 1250 }],
   ['income that takes money', { kind: 'income', amount: -1250, amountHome: -1250 }],
   ['a foreign amount that was never converted', { currency: 'JPY' }],
+  ['a day that its month lacks, which no list would show', { date: '2027-02-31' }],
   ['no amount', { amount: 0, amountHome: 0 }],
   ['a converted amount that differs in the ledger’s own currency', { amountHome: -9999 }],
   ['another ledger’s category', { categoryId: 'studio_other' }],
@@ -72,6 +73,17 @@ it('refuses an entry filed under another month, and a private tombstone with con
   for (const tamper of [{ months: ['2027-02'] }, { months: [] }, { deletedAt: 5 }]) {
     expect(await canWrite(owner, entryIn(owner, owner.personal), { tamper })).toBe(false);
   }
+});
+
+it('refuses to re-date a shared entry without naming the month that it has to leave', async () => {
+  const { owner, household } = await addWorld();
+  const sample = entryIn(owner, household);
+  const moved = { ...sample, fields: { ...sample.fields, date: '2028-02-29' } };
+  expect([
+    await canWrite(owner, sample),
+    await canWrite(owner, moved, { tamper: { months: ['2028-02'] } }),
+    await canWrite(owner, moved),
+  ]).toEqual([true, false, true]);
 });
 
 it('refuses entries in an archived ledger or an ended household', async () => {

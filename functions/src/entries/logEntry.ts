@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { GrpcStatus } from 'firebase-admin/firestore';
-import { entryChange, entryFactsSchema } from '@/domain/activity/entryChange';
+import { entryChange, factsOf } from '@/domain/activity/entryChange';
 import type { HappeningOf } from '@/domain/activity/event';
 import type { Entry } from '@/domain/ledger/entry';
 import type { RecordOf } from '@/domain/records/collections';
@@ -44,7 +44,7 @@ export async function logSupersededEdit(householdId: string, lost: RecordOf<'sup
     type: 'entry',
     action: isLive(lost) ? 'lostEdit' : 'lostDelete',
     entryId: kept.id,
-    entry: entryFactsSchema.parse(kept),
-    before: isLive(lost) ? entryFactsSchema.parse(lost) : null,
+    entry: factsOf(kept),
+    before: isLive(lost) ? factsOf(lost) : null,
   });
 }
