@@ -11,7 +11,7 @@ import { linesOf } from '@/domain/couple/lists';
 import { monthBalance, sharedTotalsOf } from '@/domain/household/balance';
 import { redeemInviteCall } from '@/domain/invites/calls';
 import { COLLECTION_NAMES, collectionNamed } from '@/domain/records/collections';
-import { isLive } from '@/domain/records/envelope';
+import { isLive, versionOf } from '@/domain/records/envelope';
 import { ROOT } from '@/domain/records/space';
 import { monthOf } from '@/domain/values/day';
 import { DAY, MINUTE } from '@/domain/values/duration';
@@ -202,6 +202,21 @@ it('keeps the partner’s own words, lists and later household', async () => {
   expect(lines.map(({ item }) => item.text)).toEqual(['Eggs']);
   expect(await records(theo.space, 'standing').list()).toMatchObject([{ householdId: next.id }]);
   expect(placesOf([word], await allDocuments())).toEqual([]);
+});
+
+it('leaves cleared an item that the partner cleared after the account had ticked it', async () => {
+  const couple = await addTraceableCouple();
+  const { maya, theo, household } = couple;
+  const items = await addItems(couple, [{ text: 'Milk', seat: 'b' }]);
+  const tick = (person, fields) =>
+    addRecords(person, household.space, 'ticks', [
+      { itemId: items[0].id, date: items[0].date, ...fields },
+    ]);
+  const [done] = await tick(maya, { seat: 'a', state: 'done', after: null });
+  await tick(theo, { seat: 'b', state: 'cleared', after: versionOf(done) });
+
+  await deleteAccount(maya);
+  expect(linesOf(items, await records(household.space, 'ticks').list())).toEqual([]);
 });
 
 describe('Apple’s grant', () => {

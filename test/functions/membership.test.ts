@@ -130,6 +130,16 @@ describe('unlinking', () => {
   });
 });
 
+it('keeps a new name from a former partner', async () => {
+  const { theo, household } = await addCouple();
+  await act(theo, household, 'unlink');
+  const ended = await stored(household);
+  await transact((transaction) =>
+    renameInHouseholds(transaction, { userId: theo.id, now: 1 }, 'Teo'),
+  );
+  expect(await stored(household)).toEqual(ended);
+});
+
 it('renames a person on their own seat only', async () => {
   const { theo, household } = await addCouple();
   await transact((transaction) =>

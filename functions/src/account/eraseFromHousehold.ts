@@ -65,8 +65,13 @@ function disown<Name extends CollectionName>(householdId: string, name: Name, de
     const record = fromSnapshot<RecordOf<Name>>(document);
     const blanks = record && isLive(record) && KEPT[name]?.(record);
     if (!record || !blanks) return transaction.delete(document.ref);
-    record.ownerId = householdId;
-    return collection.update(transaction, record, blanks, deed.now);
+    // Its version and edit time stay, since they say which of two people's ticks came last.
+    return collection.put(transaction, {
+      ...record,
+      ...blanks,
+      ownerId: householdId,
+      revision: record.revision + 1,
+    });
   });
 }
 

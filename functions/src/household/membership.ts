@@ -17,7 +17,10 @@ export async function readActiveHousehold(
   return household;
 }
 
-/** Puts a new name on a person's seats. It reads and then writes, like `endHousehold`. */
+/**
+ * Puts a new name on a person's seat, which a former partner never learns. It reads and then
+ * writes, like `endHousehold`.
+ */
 export async function renameInHouseholds(
   transaction: Transaction,
   { userId, now }: Deed,
@@ -28,7 +31,7 @@ export async function renameInHouseholds(
     (all) => all.where('memberIds', 'array-contains', userId),
     transaction,
   );
-  for (const household of theirs) {
+  for (const household of theirs.filter(({ status }) => status === 'active')) {
     const seats = { ...household.seats, [seatOf(household, userId)]: { userId, name } };
     households.update(transaction, household, { seats }, now);
   }
