@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
+import { convert } from '../values/conversion';
 import { MAX_AMOUNT, roundAmount, type Amount } from '../values/money';
 
 /** A place in a household. Records name seats, not people, so they outlive a deleted account. */
@@ -50,6 +51,10 @@ export function shareByIncome(incomeA: Amount, incomeB: Amount): number {
 /** Turns seat A's part of a whole into the given seat's part, and back. */
 export const partFor = (seat: Seat, partA: number, whole: number): number =>
   seat === 'a' ? partA : whole - partA;
+
+/** An exact share is counted in minor units, which differ from one currency to the next. */
+export const splitAcross = (split: Split | null, from: string, to: string): Split | null =>
+  split?.mode === 'exact' ? { ...split, shareA: convert(split.shareA, from, to, '1') } : split;
 
 export const splitFits = (split: Split, amount: Amount): boolean =>
   split.shareA <= (split.mode === 'exact' ? Math.abs(amount) : WHOLE_SHARE);

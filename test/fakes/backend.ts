@@ -1,7 +1,7 @@
 import { NEW_STANDING, newProfile } from '@/domain/account/collections';
 import { starterCategories } from '@/domain/ledger/starterCategories';
 import type { CollectionName } from '@/domain/records/collections';
-import { applyEdit, type Edit } from '@/domain/records/edit';
+import { applyEdit, judgeEdit, type Edit } from '@/domain/records/edit';
 import { ONLY, type Envelope } from '@/domain/records/envelope';
 import { ROOT, type Space } from '@/domain/records/space';
 import { Refusal } from '@/domain/server/refusal';
@@ -22,12 +22,15 @@ export const HOUSEHOLD = {
 export function fakeBackend(account: typeof MAYA | null = MAYA) {
   const places = new Map<string, Map<string, Envelope>>();
   const sent: Edit[] = [];
+  let writes = 0;
+  const held = (space: Space, collection: CollectionName, id: string) =>
+    places.get(placeKey({ space, collection }))?.get(id);
 
   function write(edit: Edit, ownerId = MAYA.userId) {
     const records = places.get(placeKey(edit)) ?? new Map();
     const record = {
       ...applyEdit(records.get(edit.recordId), edit, ownerId),
-      syncedAt: 1 + sent.length,
+      syncedAt: ++writes,
     };
     places.set(placeKey(edit), records.set(record.id, record));
     return record;
@@ -42,7 +45,7 @@ export function fakeBackend(account: typeof MAYA | null = MAYA) {
       {
         space,
         collection,
-        id,
+        id: `added${writes}`,
         recordId: id,
         fields,
         deleted: false,
@@ -101,12 +104,15 @@ export function fakeBackend(account: typeof MAYA | null = MAYA) {
       },
       async send(_place, edits) {
         sent.push(...edits);
-        return edits.map((edit) => write(edit));
+        return edits.map((edit) => {
+          const stored = held(edit.space, edit.collection, edit.recordId);
+          return judgeEdit(stored, edit) === 'apply' ? write(edit) : stored;
+        });
       },
       fetchDatedFrom: async () => [],
       serverTime: async () => Date.now(),
       setNetwork: async () => undefined,
     }),
   };
-  return { backend: backend as typeof backend & Backend, add, sent };
+  return { backend: backend as typeof backend & Backend, add, held, sent };
 }

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useWatch, type PathValue } from 'react-hook-form';
 import { shallow } from 'zustand/shallow';
+import { splitAcross } from '@/domain/household/split';
 import { otherCategoryId } from '@/domain/ledger/category';
 import type { EntryFields, EntryKind } from '@/domain/ledger/entry';
 import { entryFormSchema, type EntryDraft, type Prefill } from '@/domain/ledger/entryDraft';
 import type { Ledger } from '@/domain/ledger/ledger';
-import { convert } from '@/domain/values/conversion';
 import { fitToCurrency } from '@/domain/values/keypad';
 import { toTypedAmount } from '@/domain/values/typedAmount';
 import { useSchemaForm } from '../common/useSchemaForm';
@@ -28,10 +28,6 @@ const keptIn = ({ id }: Ledger, entry: EntryFields | undefined) =>
 
 const isSame = (a: EntryDraft, b: EntryDraft) =>
   shallow({ ...a, ...a.split, split: null }, { ...b, ...b.split, split: null });
-
-/** An exact share is counted in minor units, which differ from one currency to the next. */
-const sharedIn = ({ split }: EntryDraft, from: string, to: string) =>
-  split?.mode === 'exact' && { split: { ...split, shareA: convert(split.shareA, from, to, '1') } };
 
 /** What the entry form holds, and every way to change it. */
 export function useEntryDraft(source: EntrySource) {
@@ -101,7 +97,8 @@ export function useEntryDraft(source: EntrySource) {
         : refiled(values.kind ?? draft.kind, values.payee);
       if (given) setCurrency(given);
       if (chosen) setFiling('chosen');
-      change({ ...(given && sharedIn(draft, currency, given)), ...values, amount, ...category });
+      const split = splitAcross(draft.split, currency, given ?? currency);
+      change({ split, ...values, amount, ...category });
     },
 
     chooseCategory(categoryId: string) {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
+import { splitAcross } from '@/domain/household/split';
 import { otherCategoryId } from '@/domain/ledger/category';
 import { signedAmount } from '@/domain/ledger/entry';
 import type { Ledger } from '@/domain/ledger/ledger';
@@ -63,13 +64,18 @@ export function useRuleForm(ledger: Ledger, rule: Rule | undefined) {
     guard.leave();
   });
 
+  const change = (changes: Partial<RuleDraft>) =>
+    form.reset({ ...form.getValues(), ...changes }, { keepDefaultValues: true });
+
   return {
-    ...{ draft, active, couple, conversion, currency, setCurrency, guard },
+    ...{ draft, active, couple, conversion, currency, change, guard },
     control: form.control,
     errors: form.formState.errors,
     refusal: save.refusal,
-    change: (changes: Partial<RuleDraft>) =>
-      form.reset({ ...form.getValues(), ...changes }, { keepDefaultValues: true }),
+    setCurrency(next: string) {
+      setCurrency(next);
+      change({ split: splitAcross(draft.split, currency, next) });
+    },
     submit: form.handleSubmit((terms) => {
       const money = conversion.confirm();
       if (money) save.run({ ...terms, ...money, active });
