@@ -17,3 +17,11 @@ export function streakAfterLogging(streak: Streak | undefined, today: Day): Stre
   if (streak && days > 0 && streak.lastLogDate >= today) return null;
   return { days: days + 1, lastLogDate: today };
 }
+
+/** Joins a device's own run of days to the stored one, or gives null when that adds nothing. */
+export function streakJoined(stored: Streak, own: Streak): Streak | null {
+  const [earlier, later] = own.lastLogDate > stored.lastLogDate ? [stored, own] : [own, stored];
+  const apart = daysBetween(earlier.lastLogDate, later.lastLogDate);
+  const days = apart > later.days ? later.days : Math.max(later.days, earlier.days + apart);
+  return later === stored && days === stored.days ? null : { days, lastLogDate: later.lastLogDate };
+}

@@ -9,7 +9,7 @@ import {
   type MerchantRule,
 } from '@/domain/capture/merchantRules';
 import type { Category } from '@/domain/ledger/category';
-import { deleting, saving } from '@/src/sync/changes';
+import { adjusting, deleting, saving } from '@/src/sync/changes';
 import { feedback } from '../common/feedback';
 import { useCurrentCouple } from '../household/useCouple';
 import { useCoverage, useRecords } from '../records/useRecords';
@@ -27,21 +27,29 @@ export function useMerchantRules() {
   const [sync, space] = [useSync(), useOwnSpace()];
   const stored = useRecords(space, 'merchantRules');
   const rules = useMemo(() => inOrder(stored), [stored]);
-  const write = (changed: MerchantRule[]) =>
-    sync.commit(changed.map((rule) => saving(space, 'merchantRules', rule.id, rule)));
+  // A rule that only changes place gives way to an edit that this device has not seen.
+  const write = (changed: MerchantRule[], editedId?: string) =>
+    sync.commit(
+      changed.map((rule) =>
+        (rule.id === editedId ? saving : adjusting)(space, 'merchantRules', rule.id, rule),
+      ),
+    );
 
   return {
     rules,
     arrived: useCoverage(space, 'merchantRules') === 'all',
     save: (match: string, category: Category, id = ruleWithText(rules, match)?.id ?? uuid()) =>
-      write(savingRule(rules, { id, match, categoryId: category.id, categoryName: category.name })),
+      write(
+        savingRule(rules, { id, match, categoryId: category.id, categoryName: category.name }),
+        id,
+      ),
     move: (rule: MerchantRule, place: number) =>
       void write(movingRule(rules, rule, place)).catch(feedback.failed),
     remove: (rule: MerchantRule) =>
       void sync
         .commit(deleting(space, 'merchantRules', rule.id))
         .then(
-          () => feedback.undoable(t('merchantRules.deleted'), () => write([rule])),
+          () => feedback.undoable(t('merchantRules.deleted'), () => write([rule], rule.id)),
           feedback.failed,
         ),
   };

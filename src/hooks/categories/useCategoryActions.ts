@@ -5,7 +5,7 @@ import { limitsJoined } from '@/domain/budgets/changes';
 import { categoryIdOf, otherCategoryId, type Category } from '@/domain/ledger/category';
 import { placeAt } from '@/domain/ledger/categoryOrder';
 import type { Ledger } from '@/domain/ledger/ledger';
-import { saving } from '@/src/sync/changes';
+import { adjusting, saving } from '@/src/sync/changes';
 import { booksIn } from '../budgets/booksIn';
 import { savingBudgets } from '../budgets/useSetLimits';
 import { feedback } from '../common/feedback';
@@ -17,29 +17,36 @@ export type CategoryLook = Pick<Category, 'name' | 'icon' | 'hue' | 'forIncome'>
 export function useCategoryActions(ledger: Ledger) {
   const { t } = useTranslation();
   const [sync, { list }] = [useSync(), useCategories(ledger)];
-  const save = (categories: Category[], budgets: Budget[] = []) =>
+  const save = (category: Category, budgets: Budget[] = []) =>
     sync.commit([
       ...savingBudgets(ledger, budgets),
-      ...categories.map((each) => saving(ledger.space, 'categories', each.id, each)),
+      saving(ledger.space, 'categories', category.id, category),
     ]);
+  // A new position gives way to a renaming or a deletion that this phone has not seen.
+  const place = (category: Category, position: number) =>
+    sync.commit(
+      placeAt(list, category, position).map((each) =>
+        adjusting(ledger.space, 'categories', each.id, each),
+      ),
+    );
 
   return {
     add(look: CategoryLook) {
       const id = categoryIdOf(ledger.id, uuid());
       const category = { ...look, id, ledgerId: ledger.id, order: 0, mergedInto: null };
       const otherIsLast = list.at(-1)?.id === otherCategoryId(ledger.id);
-      return save(placeAt(list, category, otherIsLast ? list.length - 1 : list.length));
+      return place(category, otherIsLast ? list.length - 1 : list.length);
     },
-    change: (category: Category, look: CategoryLook) => save([{ ...category, ...look }]),
+    change: (category: Category, look: CategoryLook) => save({ ...category, ...look }),
     move: (category: Category, position: number) =>
-      void save(placeAt(list, category, position)).catch(feedback.failed),
+      void place(category, position).catch(feedback.failed),
     /** Its entries, rules and templates follow `mergedInto`, so none of them is rewritten. */
     async remove(category: Category, heir: Category) {
       const { budgets } = booksIn(sync.store.getState(), ledger);
       const { joined, apart } = limitsJoined(budgets, ledger.id, category.id, heir.id);
-      await save([{ ...category, mergedInto: heir.id }], joined);
+      await save({ ...category, mergedInto: heir.id }, joined);
       const message = t('categories.deleted', { name: category.name, heir: heir.name });
-      feedback.undoable(message, () => save([category], apart));
+      feedback.undoable(message, () => save(category, apart));
     },
   };
 }

@@ -4,7 +4,8 @@ import type { EntryFields } from '@/domain/ledger/entry';
 import type { Ledger } from '@/domain/ledger/ledger';
 import { ONLY } from '@/domain/records/envelope';
 import { dayAt } from '@/domain/values/day';
-import { deleting, saving } from '@/src/sync/changes';
+import { adjusting, deleting, saving } from '@/src/sync/changes';
+import { OWN_STREAK } from '../ledger/useStreak';
 import { useOwnSpace, useSync } from '../session/useSession';
 
 export function useSaveEntry() {
@@ -15,8 +16,9 @@ export function useSaveEntry() {
       const streak = streakAfterLogging(sync.find(ownSpace, 'streak', ONLY), dayAt(Date.now()));
       await sync.commit([
         saving(space, 'entries', id, fields),
-        ...(streak ? [saving(ownSpace, 'streak', ONLY, streak)] : []),
+        ...(streak ? [adjusting(ownSpace, 'streak', ONLY, streak)] : []),
       ]);
+      if (streak) void sync.local.set(OWN_STREAK, streak);
       return id;
     },
 
