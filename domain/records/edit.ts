@@ -8,6 +8,8 @@ export interface Edit extends Place {
   recordId: string;
   /** Empty for a deletion that keeps no content. */
   fields: object;
+  /** Set when only some fields change: what each of them held before. */
+  was?: object;
   deleted: boolean;
   /** The version on screen when the edit was made; null for a new record. */
   baseVersion: string | null;
@@ -18,11 +20,18 @@ export interface Edit extends Place {
 
 type Verdict = 'apply' | 'duplicate' | 'superseded' | 'yielded';
 
+/** Whether a value is the expected one or, for an object, has each of the expected fields. */
+const holds = (value: unknown, expected: unknown): boolean =>
+  value && expected && typeof value === 'object' && typeof expected === 'object'
+    ? Object.entries(expected).every(([name, each]) => holds(Reflect.get(value, name), each))
+    : value === expected;
+
 /** Last write wins. Capping the stored time at the server's stops a fast clock winning for ever. */
 export function judgeEdit(stored: Envelope | undefined, edit: Edit): Verdict {
   if (!stored) return 'apply';
   if (stored.editIds.includes(edit.id)) return 'duplicate';
   if (versionOf(stored) === edit.baseVersion) return 'apply';
+  if (edit.was && holds(stored, edit.was)) return 'apply';
   if (edit.yields) return 'yielded';
   return edit.editedAt > Math.min(stored.editedAt, stored.syncedAt) ? 'apply' : 'superseded';
 }
@@ -51,8 +60,14 @@ export const envelopeAfter = (
   syncedAt: 0,
 });
 
+function fieldsAfter(stored: Envelope | undefined, { fields, was }: Edit): object {
+  if (!stored || !was) return fields;
+  const changed = Object.entries(fields).filter(([name]) => name in was);
+  return { ...stored, ...Object.fromEntries(changed) };
+}
+
 export const applyEdit = (stored: Envelope | undefined, edit: Edit, ownerId: string): Envelope => ({
-  ...edit.fields,
+  ...fieldsAfter(stored, edit),
   ...envelopeAfter(stored, edit, ownerId),
 });
 

@@ -6,6 +6,7 @@ import {
   type CollectionName,
   type FieldsOf,
   type Place,
+  type RecordOf,
 } from '@/domain/records/collections';
 import { envelopeAfter, type Edit } from '@/domain/records/edit';
 import { fieldsOf, versionOf, type Envelope } from '@/domain/records/envelope';
@@ -14,7 +15,7 @@ import { Refusal } from '@/domain/server/refusal';
 import type { Queued } from './outbox';
 
 /** What a hook asks for. `sync.commit` turns it into an edit. */
-export interface Change extends Place {
+export interface Change extends Place, Pick<Edit, 'was'> {
   recordId: string;
   /** Null deletes. */
   fields: object | null;
@@ -38,6 +39,17 @@ export const creating = changeMaker('ifAbsent');
 
 /** For a change that the app makes by itself: it gives way to any edit that it has not seen. */
 export const adjusting = changeMaker('ifUnchanged');
+
+/** For a record of separate settings: those not named stay as any other device has left them. */
+export const changing = <Name extends 'profile' | 'ledgers'>(
+  space: Space,
+  collection: Name,
+  record: RecordOf<Name>,
+  changes: Partial<FieldsOf<Name>>,
+): Change => ({
+  ...saving(space, collection, record.id, { ...record, ...changes }),
+  was: Object.fromEntries(Object.entries(record).filter(([name]) => name in changes)),
+});
 
 export const deleting = (space: Space, collection: CollectionName, recordId: string): Change => ({
   space,
@@ -72,6 +84,7 @@ export function toQueued(
     collection: change.collection,
     recordId: change.recordId,
     fields: checkedFields(change, current),
+    was: change.was,
     deleted: !change.fields,
     baseVersion: versionOf(current),
     editedAt: now,

@@ -101,7 +101,9 @@ export class Outbox {
   /** Each takes the place of the refused edits it was made on, so that a record is offered once. */
   refuse(items: Queued[], refusal: RefusalReason) {
     const kept = items.filter((item) => !isAdjustment(item));
-    const history = new Set(kept.flatMap(({ envelope }) => envelope.editIds));
+    const history = new Set(
+      kept.flatMap(({ edit, envelope }) => (edit.was ? [] : envelope.editIds)),
+    );
     const outdated = this.refused().filter(({ edit }) => history.has(edit.id));
     return this.replace([...outdated, ...items], (item) =>
       kept.includes(item) ? [{ ...item, refusal }] : [],

@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Entry } from '@/domain/ledger/entry';
 import { summarize, type MonthSummary } from '@/domain/ledger/summary';
-import { versionOf, type Envelope } from '@/domain/records/envelope';
+import type { Envelope } from '@/domain/records/envelope';
 import { groupBy } from '@/domain/values/lists';
 import {
   placeKey,
@@ -77,7 +77,7 @@ export class View {
       .filter((record) => isShownIn(shard, record))
       .map((record) => {
         const same = known.get(record.id);
-        return same?.revision === record.revision && versionOf(same) === versionOf(record)
+        return same?.revision === record.revision && shallow(same.editIds, record.editIds)
           ? same
           : record;
       });

@@ -1,11 +1,12 @@
 import { entryFields } from '@/dev/seed/entryFields';
 import { addCouple, addPerson } from '@/dev/seed/people';
 import { addEntries, changeRecord } from '@/dev/seed/records';
+import { ONLY } from '@/domain/records/envelope';
 import { ROOT } from '@/domain/records/space';
 import { MINUTE } from '@/domain/values/duration';
 import { records } from '@/functions/src/platform/records';
 import type { Remote } from '@/src/api/remote';
-import { adjusting, creating, deleting, saving } from '@/src/sync/changes';
+import { adjusting, changing, creating, deleting, saving } from '@/src/sync/changes';
 import { times } from '../functions/support';
 import { addDevice, eventually } from './device';
 
@@ -169,6 +170,29 @@ it('offers a refused entry back once, as its author last left it', async () => {
     { edit: { recordId: 'shop', fields: { amount: -1200 } } },
     { edit: { recordId: 'mistake', deleted: true } },
   ]);
+});
+
+it('keeps each setting as it was last changed, on whichever device', async () => {
+  const maya = await addPerson('Maya');
+  const phone = await (await addDevice(maya)).open();
+  const tablet = await (await addDevice(maya)).open({ now: () => Date.now() - MINUTE });
+  const shows = (sync, settings) =>
+    eventually(async () =>
+      expect(await sync.read(maya.space, 'profile')).toMatchObject([settings]),
+    );
+  const set = (sync, changes) =>
+    sync.commit(changing(maya.space, 'profile', sync.find(maya.space, 'profile', ONLY), changes));
+  for (const sync of [phone, tablet]) await shows(sync, { displayName: 'Maya' });
+
+  await tablet.setConnected(false);
+  await set(tablet, { displayName: 'Earlier' });
+  await set(tablet, { maskWidget: true });
+  await set(phone, { displayName: 'Later', biometric: true });
+  await phone.allSent();
+  await tablet.setConnected(true);
+
+  for (const sync of [phone, tablet])
+    await shows(sync, { displayName: 'Later', biometric: true, maskWidget: true });
 });
 
 it('sends a typed entry ahead of rows that are being imported', async () => {

@@ -73,6 +73,7 @@ export function fakeBackend(account: typeof MAYA | null = MAYA) {
     memberIds: ['maya', 'theo'],
     seats: { a: { userId: 'maya', name: 'Maya' }, b: { userId: 'theo', name: 'Theo' } },
     status: 'active',
+    endedAt: null,
     incomeConsent: { a: false, b: false },
     incomeShareA: null,
     epoch: 0,

@@ -1,7 +1,7 @@
 import { NEW_STANDING, type Profile, type Standing } from '@/domain/account/collections';
 import { ONLY } from '@/domain/records/envelope';
 import { Refusal } from '@/domain/server/refusal';
-import { saving } from '@/src/sync/changes';
+import { changing } from '@/src/sync/changes';
 import { useCoverage, useRecord, useRecords } from '../records/useRecords';
 import { useOwnSpace, useSync } from './useSession';
 
@@ -31,6 +31,6 @@ export function useUpdateProfile() {
   return async (changes: Partial<Profile>) => {
     const profile = sync.find(space, 'profile', ONLY);
     if (!profile) throw new Refusal('notFound');
-    await sync.commit(saving(space, 'profile', ONLY, { ...profile, ...changes }));
+    await sync.commit(changing(space, 'profile', profile, changes));
   };
 }

@@ -3,7 +3,7 @@ import { budgetMonthOf } from '@/domain/ledger/budgetMonth';
 import type { Ledger } from '@/domain/ledger/ledger';
 import { isLive } from '@/domain/records/envelope';
 import { Refusal } from '@/domain/server/refusal';
-import { saving } from '@/src/sync/changes';
+import { changing } from '@/src/sync/changes';
 import { booksIn } from '../budgets/booksIn';
 import { savingBudgets } from '../budgets/useSetLimits';
 import { useToday } from '../common/useToday';
@@ -24,7 +24,7 @@ export function useEditLedger(ledger: Ledger) {
       budgetMonthOf(today, next),
     );
     await sync.commit([
-      saving(ledger.space, 'ledgers', ledger.id, next),
+      changing(ledger.space, 'ledgers', stored, changes),
       ...savingBudgets(ledger, kept),
     ]);
   };
