@@ -12,6 +12,7 @@ export interface MoneyStyle {
 
 const DATE_STYLES = {
   weekday: { weekday: 'long', month: 'long', day: 'numeric' },
+  shortWeekday: { weekday: 'short' },
   long: { month: 'long', day: 'numeric' },
   short: { month: 'short', day: 'numeric' },
   dated: { month: 'short', day: 'numeric', year: 'numeric' },

@@ -1,27 +1,15 @@
-import { useCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
-import DatePicker, { type DateType } from 'react-native-ui-datepicker';
-import { addDays, fromLocalDate, isDay, toLocalDate, type Day } from '@/domain/values/day';
-import { FONTS, RADIUS, TOUCH_SIZE, TYPE } from '@/src/constants/theme';
-import { useDayName, useFormat } from '@/src/hooks/common/useFormat';
-import { themedStyles } from '@/src/hooks/common/useTheme';
+import { addDays, type Day } from '@/domain/values/day';
+import { useDayName } from '@/src/hooks/common/useFormat';
 import { useToday } from '@/src/hooks/common/useToday';
 import { Button } from './Button';
+import { Calendar, type CalendarProps } from './Calendar';
 import { Chip } from './Chip';
-import { Icon } from './Icon';
 import { Sheet } from './Sheet';
 import { HStack } from './Stack';
 
-const ARROWS = {
-  IconPrev: <Icon name="chevron-back" />,
-  IconNext: <Icon name="chevron-forward" />,
-};
-
-interface DateSheetProps {
+interface DateSheetProps extends CalendarProps {
   title: string;
-  value: Day | null;
-  earliest?: Day;
-  onChange(day: Day): void;
   /** Offered for a date that is optional. */
   onClear?(): void;
   onClose(): void;
@@ -29,10 +17,8 @@ interface DateSheetProps {
 
 export function DateSheet({ title, value, earliest, onChange, onClear, onClose }: DateSheetProps) {
   const { t } = useTranslation();
-  const [today, dayName, { locale }] = [useToday(), useDayName(), useFormat()];
-  const [{ firstWeekday }] = useCalendars();
+  const [today, dayName] = [useToday(), useDayName()];
   const choose = (day: Day) => {
-    if (!isDay(day)) return;
     onClose();
     onChange(day);
   };
@@ -51,18 +37,7 @@ export function DateSheet({ title, value, earliest, onChange, onClear, onClose }
             />
           ))}
       </HStack>
-      <DatePicker
-        mode="single"
-        date={value ? toLocalDate(value) : undefined}
-        minDate={earliest}
-        onChange={({ date }: { date: DateType }) =>
-          date instanceof Date && choose(fromLocalDate(date))
-        }
-        locale={locale.split('-')[0]}
-        firstDayOfWeek={(firstWeekday ?? 1) - 1}
-        components={ARROWS}
-        styles={useStyles()}
-      />
+      <Calendar value={value} earliest={earliest} onChange={choose} />
       {onClear && (
         <Button
           label={t('common.noDate')}
@@ -76,36 +51,3 @@ export function DateSheet({ title, value, earliest, onChange, onClear, onClose }
     </Sheet>
   );
 }
-
-const useStyles = themedStyles(({ colors }) => {
-  const label = { ...TYPE.body, color: colors.text };
-  const heading = { ...label, fontFamily: FONTS.semibold };
-  const chosen = { backgroundColor: colors.accent, borderRadius: RADIUS.control };
-  const chosenLabel = { ...heading, color: colors.onAccent };
-  const button = {
-    minWidth: TOUCH_SIZE,
-    minHeight: TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  } as const;
-  return {
-    day_label: label,
-    month_label: label,
-    year_label: label,
-    weekday_label: { ...TYPE.caption, color: colors.quiet },
-    month_selector: button,
-    year_selector: button,
-    month_selector_label: heading,
-    year_selector_label: heading,
-    button_prev: button,
-    button_next: button,
-    today_label: { ...heading, color: colors.accent },
-    disabled: { opacity: 0.35 },
-    selected: chosen,
-    selected_month: chosen,
-    selected_year: chosen,
-    selected_label: chosenLabel,
-    selected_month_label: chosenLabel,
-    selected_year_label: chosenLabel,
-  };
-});

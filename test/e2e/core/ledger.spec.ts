@@ -89,8 +89,8 @@ test('the list filters by month and category, and edits or deletes by tap or swi
   await phone.entry('Rialto').click();
   await phone.tap('Edit');
   await phone.tap(/^Date: /);
-  await phone.page.getByTestId('btn-next').click();
-  await phone.tap('20');
+  await phone.tap('Next month');
+  await phone.choose('Wednesday, January 20');
   await phone.saveEntry();
   await expect(phone.text('No entries in December 2026')).toBeVisible();
   await expect
