@@ -5,8 +5,9 @@ import { useBudgetStanding } from '@/src/hooks/budgets/useBudgetStanding';
 import { themedStyles } from '@/src/hooks/common/useTheme';
 import { useBudgetMonth } from '@/src/hooks/ledger/useTotals';
 import { useSummaries } from '@/src/hooks/records/useRecords';
-import { HStack, Icon, IconTile, ListCard, Row, Text, Touchable } from '../common';
+import { HStack, Icon, ListCard, Text, Touchable } from '../common';
 import { DonutPanel } from '../insights/DonutPanel';
+import { InsightsRow } from '../insights/InsightsRow';
 
 /** This month by category, and the way to Insights, which stays while a new month is still empty. */
 export function CategoryDonut({ ledger }: { ledger: Ledger }) {
@@ -33,13 +34,7 @@ export function CategoryDonut({ ledger }: { ledger: Ledger }) {
   if (!Object.values(summaries).some(({ ledgers }) => ledgers[ledger.id])) return null;
   return (
     <ListCard>
-      <Row
-        leading={<IconTile icon="stats-chart" />}
-        title={t('insights.open')}
-        subtitle={t('insights.openHint')}
-        chevron
-        onPress={open}
-      />
+      <InsightsRow ledger={ledger} />
     </ListCard>
   );
 }

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import type { Couple } from '@/src/hooks/household/useCouple';
 import { useOpenPage } from '@/src/hooks/household/useOpenPage';
 import { IconTile, ListCard, Row, TILE_INSET } from '../common';
+import { InsightsRow } from '../insights/InsightsRow';
+import { ReviewRow } from '../review/ReviewRow';
 
 const PAGES = [
   { page: 'entries', icon: 'receipt', hue: 'blue' },
@@ -23,6 +25,8 @@ export function KeptPages({ couple }: { couple: Couple }) {
           onPress={() => open(page)}
         />
       ))}
+      <InsightsRow ledger={couple.ledger} />
+      <ReviewRow couple={couple} />
     </ListCard>
   );
 }

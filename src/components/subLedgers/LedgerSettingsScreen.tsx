@@ -6,6 +6,7 @@ import { useEntryCount } from '@/src/hooks/subLedgers/useManageLedger';
 import { MonthStartRow } from '../budgets/MonthStartRow';
 import { CategoriesRow } from '../categories/CategoriesRow';
 import { Header, IconTile, ListCard, Notice, Row, Screen, TILE_INSET } from '../common';
+import { InsightsRow } from '../insights/InsightsRow';
 import { ClosingActions } from './ClosingActions';
 import { CurrencyRow } from './CurrencyRow';
 import { NameRow } from './NameRow';
@@ -34,6 +35,7 @@ export function LedgerSettingsScreen({ ledger }: { ledger: Ledger }) {
           chevron
           onPress={() => router.push(`/ledgers/${id}/entries`)}
         />
+        <InsightsRow ledger={ledger} />
         {!archived && <CategoriesRow ledger={ledger} />}
       </ListCard>
       {isPrivate && !archived && (

@@ -90,6 +90,9 @@ test('sub-ledgers are made, renamed, archived, read, restored and deleted', asyn
   await phone.tap(/^Entries/);
   await expect(phone.entry('Kiln hire')).toBeVisible();
   await phone.tap('Back');
+  await phone.tap(/^See insights/);
+  await expect(phone.button(/Kiln hire.*\$80\.00/)).toBeVisible();
+  await phone.tap('Back');
   await phone.tap('Restore ledger');
   await expect(phone.button('Rename')).toBeVisible();
   await phone.tap('Delete ledger');

@@ -95,6 +95,13 @@ test('unlinking leaves the past readable, an offline entry savable, and a new pa
   await maya.tap(/^Past households/);
   await maya.tap(/^With Theo/);
   await expect(maya.testId('balance')).toHaveText('Theo owes you$40.00');
+  await maya.tap(/in review/);
+  await expect(maya.text('Month in review')).toBeVisible();
+  await expect(maya.text(/^Maya and Theo$/)).toBeVisible();
+  await maya.tap('Back');
+  await maya.tap(/^See insights/);
+  await expect(maya.button(/Old Bistro/)).toBeVisible();
+  await maya.tap('Back');
   await maya.tap('Entries');
   await expect(maya.testId('entry-row')).toHaveText([/Old Bistro/]);
   await maya.entry('Old Bistro').click();
