@@ -33,6 +33,8 @@ export function EntryDetails({
             autoCapitalize="words"
             returnKeyType="done"
             onFocus={() => setSuggesting(true)}
+            // Not on blur, which comes before the tap on a suggestion and would take it away.
+            onSubmitEditing={() => setSuggesting(false)}
             onChangeText={(payee) => change({ payee })}
           />
         </Recognised>
@@ -67,6 +69,7 @@ export function EntryDetails({
           value={draft.note}
           maxLength={MAX_NOTE_LENGTH}
           multiline={draft.note.includes('\n')}
+          onFocus={() => setSuggesting(false)}
           onChangeText={(note) => change({ note })}
         />
       </HStack>

@@ -30,6 +30,12 @@ test('a template is saved from an entry, logs in two taps, and can be changed', 
   await expect(phone.testId('typed-amount')).toHaveText('$30');
   await expect(chosen(phone, 'Transport')).toBeVisible();
 
+  await test.step('payee suggestions go once the payee is done', async () => {
+    await expect(phone.button('Metro top-up')).toBeVisible();
+    await phone.field('Payee').press('Enter');
+    await expect(phone.button('Metro top-up')).toBeHidden();
+  });
+
   await phone.tap('Manage');
   await phone.tap(/^Metro /);
   await phone.field('Amount').fill('');
