@@ -13,7 +13,12 @@ const HISTORY = [
   [4_452_040, 1_058_025],
 ] as const;
 
-export async function add({ maya, months }: Demo) {
+export async function add({ maya, theo, months }: Demo) {
+  await addAccounts(theo, [
+    { type: 'bank', name: 'Checking', balance: 274_315 },
+    { type: 'investment', name: 'Retirement', balance: 1_862_000 },
+    { type: 'loan', name: 'Car loan', balance: 615_000 },
+  ]);
   await addAccounts(maya, [
     { type: 'investment', name: 'Index fund', balance: 3_124_000 },
     { type: 'bank', name: 'Everyday checking', balance: 386_040 },
