@@ -41,7 +41,7 @@ const MAYA_PAYS: Habit[] = [
 ];
 const THEO_PAYS: Habit[] = [
   { category: 'utilities', payees: ['City Power'], cost: [68, 112], when: { day: 5 } },
-  { category: 'utilities', payees: ['Fibre Home'], cost: [56, 56], when: { day: 12 } },
+  { category: 'utilities', payees: ['Fiber Home'], cost: [56, 56], when: { day: 12 } },
 ];
 
 const personalHabits = (employer: string, salary: number): Habit[] => [

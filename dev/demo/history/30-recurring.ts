@@ -23,7 +23,7 @@ export async function add({ maya, theo, household, today }: Demo) {
       split,
     },
   ]);
-  await addRules(theo, household, [{ ...monthly('Fibre Home', '56', 'utilities', 12), split }]);
+  await addRules(theo, household, [{ ...monthly('Fiber Home', '56', 'utilities', 12), split }]);
   for (const [person, employer, salary] of [
     [maya, 'Brightline Studio', '4800'],
     [theo, 'Harbor School', '3200'],

@@ -43,7 +43,8 @@ function ClosedNotice({ view: { trip, organises } }: { view: TripView }) {
 
 export function TripScreen({ view }: { view: TripView }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'trips' });
-  const { trip, active } = view;
+  const { trip, active, balances } = view;
+  const unsettled = active && balances.some(({ net }) => net !== 0);
   const [router, balance] = [useRouter(), useOwnBalanceWords(view)];
   const [tab, setTab] = useState<(typeof TABS)[number]>('expenses');
   const [menuOpen, setMenuOpen] = useState(false);
@@ -57,7 +58,7 @@ export function TripScreen({ view }: { view: TripView }) {
           chevron
           trailing={
             <Text variant="secondary" weight="semibold" color="accent">
-              {t(active ? 'settlement.open' : 'settlement.see')}
+              {t(unsettled ? 'settlement.open' : 'settlement.see')}
             </Text>
           }
           onPress={() => router.push(`/trips/${trip.id}/settlement`)}

@@ -10,7 +10,7 @@ export function useRateWords() {
     /** "1 EUR = 1.1 USD" */
     rate: ({ fxRate }: Quote, from: string, to: string) =>
       t('fx.equation', { from, to, rate: fxRate.replace('.', format.decimalMark) }),
-    /** "Rate of Sep 29, 2026", "Your rate"… */
+    /** "Rate of Sep 29, 2026", "Custom rate"… */
     origin: ({ rateSource, rateDate }: Quote) =>
       rateDate
         ? t('fx.origins.dated', { date: format.day(rateDate, 'dated') })

@@ -52,7 +52,7 @@ export function useTripWords({ trip, expenses, balances, pool, total, present }:
   };
 }
 
-/** "You owe $20.10", "You get back $5.00" or "You are square". */
+/** "You owe $20.10", "You get back $5.00" or "You are all square". */
 export function useOwnBalanceWords({ trip, me, netOf }: TripView): string {
   const { t } = useTranslation(undefined, { keyPrefix: 'trips.summary' });
   const net = netOf(me.id);

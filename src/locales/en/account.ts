@@ -34,7 +34,7 @@ export const account = {
       'The amounts and dates of what you shared, with no name or text, so that their balances stay right.',
     unlinks: 'It unlinks you and {{name}}',
     unlinksHint: 'The household becomes read-only, so settle up first.',
-    subscription: 'Your subscription goes on until you cancel it with the store.',
+    subscription: 'Your subscription continues until you cancel it with the store.',
     manage: 'Manage',
     action: 'Delete my account',
     confirmTitle: 'Delete everything?',

@@ -34,7 +34,7 @@ export const categories = {
     pricetag: 'Tag',
     basket: 'Basket',
     cart: 'Cart',
-    restaurant: 'Cutlery',
+    restaurant: 'Fork and knife',
     cafe: 'Coffee',
     pizza: 'Pizza',
     wine: 'Wine',

@@ -40,7 +40,7 @@ export const common = {
   },
   crash: {
     title: 'Something went wrong',
-    hint: 'Everything you saved is safe. Try again, or close Twopurse and open it.',
+    hint: 'Everything you saved is safe. Try again, or close and reopen Twopurse.',
   },
   missing: {
     title: 'This isn’t here',
@@ -72,10 +72,10 @@ export const problems = {
 
 export const commonRefusals = {
   invalid: 'Something in this isn’t valid. Check it and try again.',
-  notAllowed: 'This can’t be changed from your account any more.',
+  notAllowed: 'This can’t be changed from your account anymore.',
   notFound: 'This no longer exists.',
   offline: 'Can’t reach Twopurse. This needs a connection, so try again when you have one.',
-  signedOut: 'Your sign-in has run out. Sign in again to go on.',
+  signedOut: 'Your sign-in has expired. Sign in again to continue.',
   storageFull: 'This phone is out of space, so nothing was saved. Free some and try again.',
   unexpected: 'Something went wrong. Try again.',
 };

@@ -3,7 +3,7 @@ export const fx = {
   equation: '1 {{from}} = {{rate}} {{to}}',
   worth: '= {{amount}}',
   original: 'Original amount',
-  origins: { dated: 'Rate of {{date}}', typed: 'Your rate', charged: 'As charged' },
+  origins: { dated: 'Rate of {{date}}', typed: 'Custom rate', charged: 'As charged' },
   pending: 'Rate pending',
   pendingHint: 'Rate pending. The amount is updated once the phone that logged it is online.',
   fetching: 'Getting the rate for {{currency}}…',

@@ -17,7 +17,7 @@ export const goals = {
   overdue: '{{amount}} to go, was due {{date}}',
   reached: 'Target reached',
   stillToSave: 'Still to save',
-  monthly: 'A month to get there',
+  monthly: 'Needed each month',
   addTo: 'Add to {{name}}',
   form: {
     name: 'Name',

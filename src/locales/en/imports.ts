@@ -79,7 +79,7 @@ export const imports = {
   },
   progress: {
     sending: 'Saving to your account',
-    paused: 'Import goes on when you’re online',
+    paused: 'Import continues when you’re online',
     count: '{{sent, number}} of {{total, number}}',
   },
   past: {

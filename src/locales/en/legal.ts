@@ -41,7 +41,7 @@ export const legal = {
   terms: {
     title: 'Terms of use',
     summary:
-      'Twopurse keeps records and does sums. It holds no money, moves none and gives no financial advice. By using it you accept these terms.',
+      'Twopurse keeps records and does the math. It holds no money, moves none and gives no financial advice. By using it you accept these terms.',
     sections: [
       {
         heading: 'Your account',
@@ -70,15 +70,15 @@ export const legal = {
     ],
   },
   licences: {
-    title: 'Licences',
+    title: 'Licenses',
     data: 'Data and artwork',
     software: 'Open-source software',
     credits: [
       { heading: 'Exchange rates', body: 'Fawaz Ahmed’s currency-api, under CC0 1.0' },
-      { heading: 'Currency names', body: 'Unicode CLDR, under the Unicode licence' },
+      { heading: 'Currency names', body: 'Unicode CLDR, under the Unicode license' },
       { heading: 'Minor units', body: 'ISO 4217, by way of Dinero.js' },
       { heading: 'Inter', body: 'The Inter Project Authors, under the SIL Open Font License 1.1' },
-      { heading: 'Ionicons', body: 'Ionic, under the MIT licence' },
+      { heading: 'Ionicons', body: 'Ionic, under the MIT license' },
     ],
   },
 } as const;

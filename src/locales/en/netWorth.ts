@@ -3,7 +3,7 @@ export const netWorth = {
   inMonth: 'In {{month}}',
   add: 'Add an account',
   edit: 'Edit account',
-  remove: 'Delete account',
+  remove: 'Delete from net worth',
   deleted: 'Account deleted. Earlier months keep their totals.',
   emptyTitle: 'See what you own and owe',
   emptyHint: 'Add your accounts, cards and loans, and update their balances now and then.',

@@ -16,11 +16,11 @@ export const notices = {
     over: 'Spending is over the monthly budget',
   },
   category: {
-    near: '{{name}} is at {{percent}} of its limit',
-    reached: '{{name}} has reached its limit',
-    over: '{{name}} is over its limit',
+    near: '{{percent}} of the {{name}} limit is spent',
+    reached: 'The {{name}} limit is used up',
+    over: 'Spending is over the {{name}} limit',
   },
-  someCategory: 'A category',
+  someCategory: 'category',
   detail: {
     near: '{{spent}} of {{limit}}, with {{gap}} left.',
     reached: '{{spent}} of {{limit}}, with nothing left.',

@@ -6,7 +6,7 @@ export const plus = {
     free: 'One purchase covers you and your partner.',
     freeWith: 'One purchase covers you and {{name}}.',
     lifetime: 'Yours for life, with nothing more to pay.',
-    lifetimeAndSubscription: 'Yours for life. Make sure that your subscription is cancelled.',
+    lifetimeAndSubscription: 'Yours for life. Make sure that your subscription is canceled.',
     subscription: 'Paid until {{date}}.',
     both: 'Paid until {{date}}. Your partner’s purchase covers you too, so you need only one.',
     partner: '{{name}}’s purchase already covers you.',
@@ -21,7 +21,7 @@ export const plus = {
     trips: {
       title: 'Unlimited trips',
       headline: 'Plan the next trip too',
-      free: 'A free account organises {{trips}} at a time',
+      free: 'A free account organizes {{trips}} at a time',
     },
     goals: {
       title: 'Unlimited savings goals',
@@ -60,7 +60,7 @@ export const plus = {
   terms:
     'Payment is charged to your {{store}} account. A subscription renews at the price shown unless you cancel it there at least 24 hours before it ends. If Plus ends, everything you made stays.',
   termsLink: 'Terms of use',
-  privacyLink: 'Privacy policy',
+  privacyLink: 'Privacy notice',
   restore: 'Restore purchases',
   manage: 'Manage subscription',
   switchToLifetime: 'Switch to Lifetime',

@@ -1,6 +1,6 @@
 export const scan = {
   title: 'Scan a receipt',
-  aim: 'Fit the shop’s name and the total in the frame.',
+  aim: 'Fit the store’s name and the total in the frame.',
   shutter: 'Take photo',
   light: 'Light',
   library: 'Choose from library',

@@ -16,13 +16,13 @@ export const shortcuts = {
     android: [
       'In a shortcut or automation app, add an action that opens a link, and paste this one.',
       'Put it on your home screen, or start it from an NFC tag or a routine.',
-      'To log a different sum each time, have that app put it after amount= in the link.',
+      'To log a different amount each time, have that app put it after amount= in the link.',
     ],
   },
-  quickActions: 'You can also press and hold the Twopurse icon to add an entry or scan a receipt.',
+  quickActions: 'You can also touch and hold the Twopurse icon to add an entry or scan a receipt.',
   added: 'Expense added to {{ledger}}',
   masked: 'Open Twopurse to see it.',
-  undone: 'Entry removed',
+  undone: 'Entry deleted',
   problems: {
     amount: 'Nothing is logged yet: the link’s amount, “{{text}}”, can’t be used.',
     noAmount: 'Nothing is logged yet: the link’s amount is empty.',

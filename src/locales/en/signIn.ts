@@ -6,7 +6,7 @@ export const signIn = {
   sendCode: 'Send code',
   withApple: 'Continue with Apple',
   agreement: 'By continuing, you accept the terms of use.',
-  lapsed: 'Your sign-in has run out. Sign in again, and any unsent changes will go through.',
+  lapsed: 'Your sign-in has expired. Sign in again, and any unsent changes will go through.',
   codeTitle: 'Check your e-mail',
   codeHint: 'Enter the code we sent to {{email}}.',
   code: 'Sign-in code',
@@ -21,7 +21,7 @@ export const signIn = {
     name: 'Your name',
     newWithApple:
       'This starts a new account. If you have one already, go back, sign in by e-mail and connect Apple on the Me tab.',
-    currencyTitle: 'Which currency do you live in?',
+    currencyTitle: 'What is your home currency?',
     currencyHint: 'Your personal ledger adds everything up in it.',
     currency: 'Home currency',
     finish: 'Create my ledger',

@@ -34,7 +34,7 @@ export const trips = {
     poolSpent: 'Pool {{putIn}}, all spent',
     poolLeft: 'Pool {{putIn}}, {{amount}} left',
     poolOver: 'Pool {{putIn}}, {{amount}} over',
-    square: 'You are square',
+    square: 'You are all square',
     owed: 'You get back {{amount}}',
     owing: 'You owe {{amount}}',
   },
@@ -92,7 +92,7 @@ export const trips = {
     atPoolRate: 'Counted at the rate the pool’s cash was put in at.',
     emptyTitle: 'No expenses yet',
     emptyHint: 'Tap + to add what you, a friend or the pool paid for.',
-    emptyClosed: 'The organiser can reopen the trip to add some.',
+    emptyClosed: 'The organizer can reopen the trip to add some.',
   },
   shares: {
     title: 'Shared by',
@@ -139,7 +139,7 @@ export const trips = {
     emptyHint: 'Everyone puts some in, one of you holds it, and shared costs come out of it.',
   },
   people: {
-    organiser: 'Organiser',
+    organiser: 'Organizer',
     member: 'Member',
     guest: 'Guest',
     former: 'Former member',
@@ -153,10 +153,10 @@ export const trips = {
     claim: 'Create their code',
     claimTitle: 'Code for {{name}}',
     claimHint:
-      'With a code of their own, {{name}} can join in the app and take over this place, with all that it has paid and owes.',
+      'With a code of their own, {{name}} can join in the app and take over this place, with everything paid and owed so far.',
     makeOrganiser: {
-      label: 'Make organiser',
-      question: 'Make {{name}} the organiser?',
+      label: 'Make organizer',
+      question: 'Make {{name}} the organizer?',
       message: 'They will be the one who can finish, archive and reopen the trip, in place of you.',
     },
     remove: {
@@ -175,7 +175,7 @@ export const trips = {
     transfersLeft_other: '{{count}} transfers to go',
     square: 'Everyone is square',
     transfer: '{{from}} pays {{to}} {{amount}}',
-    tickHint: 'Tick when paid',
+    tickHint: 'Check off when paid',
     paid: 'Paid',
     marked: 'Marked as paid',
     done: 'Nothing is left to pay.',
@@ -229,13 +229,13 @@ export const trips = {
 export const tripRefusals = {
   alreadyOnTrip: 'You are already on this trip. The code still works for someone else.',
   lastTripMember: 'You are the only member of this trip. Archive or delete it instead.',
-  organiserOnly: 'Only the trip’s organiser can do this.',
+  organiserOnly: 'Only the trip’s organizer can do this.',
   poolNotEmpty: 'There is still cash in the pool. Hand it to someone else first.',
   poolOverspent:
     'More was spent from the pool than was put in. Add the difference as the holder’s contribution first.',
   tripBalanceOpen:
     'A balance has to be zero before leaving the trip. Mark its transfers paid first.',
-  tripClosed: 'This trip is finished. Its organiser can reopen it.',
+  tripClosed: 'This trip is finished. Its organizer can reopen it.',
   tripFull: 'This trip is full. A trip holds up to {{most}} people, guests included.',
   tripHasMembers: 'Other people are on this trip, so it can’t be deleted. Archive it instead.',
   tripNameTaken: 'Someone on this trip is already called {{name}}. Add an initial.',

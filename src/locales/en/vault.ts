@@ -26,7 +26,7 @@ export const vault = {
     price: 'Price',
     date: 'Day to give it',
     details: 'Notes',
-    detailsHint: 'A size, a shop, a hiding place',
+    detailsHint: 'A size, a store, a hiding place',
     bought: 'Already bought',
   },
 } as const;

@@ -27,7 +27,7 @@ test('a person downloads everything, deletes the account, and no phone or server
 
   await hers.openTab('Me');
   await hers.tap('Delete account');
-  await expect(hers.text('Your subscription goes on')).toBeVisible();
+  await expect(hers.text('Your subscription continues')).toBeVisible();
 
   await test.step('the download holds every collection, and nothing of the partner’s', async () => {
     await hers.tap(/^Download my data/);
@@ -84,7 +84,7 @@ test('a new name reaches the household and trips, and the Me tab tells what the 
   await phone.tap('Terms of use');
   await expect(phone.text('It holds no money')).toBeVisible();
   await phone.tap('Back');
-  await phone.tap('Licences');
+  await phone.tap('Licenses');
   await phone.tap(/^@babel\/runtime/);
   await expect(phone.text('Permission is hereby granted')).toBeVisible();
 

@@ -26,7 +26,7 @@ test('a link waits for sign-in, logs its entry once, and can be undone from its 
   ]);
 
   await tapNotification(phone, action.route);
-  await expect(phone.text('Entry removed')).toBeVisible();
+  await expect(phone.text('Entry deleted')).toBeVisible();
   await expect.poll(() => entriesIn(maya)).toEqual([]);
 
   // A link that reaches the running app leaves a half-typed entry as it was.

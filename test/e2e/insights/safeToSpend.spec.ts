@@ -32,7 +32,7 @@ test('budget 900, spent 400, 200 due and 10 days left: 30 is safe to spend', asy
 
   await test.step('reminders come the day before, without amounts when masked', async () => {
     const scheduled = async () => (await trayOf(phone)).scheduled.sort((a, b) => a.at - b.at);
-    const reminders = phone.page.getByRole('switch', { name: /^Remind me/ });
+    const reminders = phone.page.getByRole('switch', { name: /^Bill reminders/ });
     expect(await scheduled()).toEqual([]);
     await reminders.click();
     await expect

@@ -70,7 +70,7 @@ test('a fourth goal opens Upgrade, and so does reopening one', async ({ openPhon
   await phone.tap('Discard');
 
   await phone.tap(/Bike \$0/);
-  await expect(phone.testId('goal-summary')).toContainText('A month to get there$300');
+  await expect(phone.testId('goal-summary')).toContainText('Needed each month$300');
   await phone.tap('Goal options');
   await phone.tap(/^Mark as finished/);
   await expect(phone.text('This goal is finished.')).toBeVisible();

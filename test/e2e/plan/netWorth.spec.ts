@@ -41,7 +41,7 @@ test('net worth adds up accounts, keeps past months, and can be touched', async 
 
   await phone.tap(/^Loans/);
   await phone.tap(/^Car loan/);
-  await phone.tap('Delete account');
+  await phone.tap('Delete from net worth');
   await expect(headline).toContainText('$4,310.00');
   await phone.tap('Undo');
   await expect(headline).toContainText('$1,310.00');

@@ -34,7 +34,7 @@ test('lists, wishes and countdowns are shared live, and shopping becomes an expe
 
   await checkbox(theo, 'Soap').click();
   await expect(checkbox(maya, 'Soap')).toBeChecked();
-  await maya.tap('Clear ticked');
+  await maya.tap('Clear checked');
   await expect(checkbox(theo, 'Soap')).toBeHidden();
 
   await checkbox(maya, 'Milk').click();

@@ -10,6 +10,7 @@ test('acceptance 5: JPY 15,000 at a cached rate of 0.0067 is 100.50', async ({ o
   const ana = await addPerson('Ana');
   const trip = await addTrip(ana, { guests: ['Ben'] });
   const phone = await at(`/trips/${trip.id}`, openPhone(ana, { timezoneId: 'UTC' }));
+  await expect(phone.testId('own-balance')).toContainText('You are all squareSettlement');
 
   await draftExpense(phone, 'Ryokan', '15000');
   await chooseCurrency(phone, 'JPY');
