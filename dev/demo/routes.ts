@@ -9,7 +9,8 @@ const PLAIN = `
   /templates /merchant-rules /shortcuts /ledgers /ledgers/new /ledgers/personal
   /ledgers/personal/entries /categories /categories/edit /goal-form /net-worth-account /countdown
   /trips /trips/new /together/household /together/activity /together/entries /nowhere
-  /import /export /review /review/card
+  /import /export /review /review/card /vault /vault/gift /sign-in-methods /email /delete-account
+  /legal/privacy /legal/terms /legal/licences
 `;
 
 /** A link to every screen behind the sign-in, onto whatever records a person has. */
