@@ -75,12 +75,12 @@ test('a household limit warns offline, and reaches a partner whose app was close
   await expect(maya.testId('limit-row')).toHaveText([/Dining.*\$18\.40.*over limit/, /Groceries/]);
 
   await maya.goOnline();
-  await expect(maya.testId('toast')).toContainText('Household · Dining is over its limit');
+  await expect(maya.testId('toast')).toContainText('Household · Spending is over the Dining limit');
   await expect.poll(() => records(couple.theo.space, 'notices').list()).toHaveLength(1);
 
   await changeRecord(couple.theo.space, 'profile', 'only', { maskWidget: true });
   const theo = await openPhone(couple.theo);
-  await titlesOn(theo).toEqual(['Dining is over its limit']);
+  await titlesOn(theo).toEqual(['Spending is over the Dining limit']);
   const [{ body, route }] = (await trayOf(theo)).shown;
   expect(body).toBe('Household · ••• of •••');
   await tapNotification(theo, route);
