@@ -1,12 +1,23 @@
 import { fold } from '../values/text';
-import { readTypedAmount, type DecimalMark } from '../values/typedAmount';
+import { readTypedAmount, withLatinDigits, type DecimalMark } from '../values/typedAmount';
 import type { Entry, EntryFields } from './entry';
+
+// Each letter typed searches the same entries again.
+const foldedTexts = new WeakMap<EntryFields, string>();
+
+function foldedTextOf(entry: EntryFields): string {
+  let text = foldedTexts.get(entry);
+  if (text === undefined) foldedTexts.set(entry, (text = fold(`${entry.payee} ${entry.note}`)));
+  return text;
+}
 
 /** Every word must be in the payee or the note, or be the entry's amount. */
 export function entryMatcher(query: string, mark: DecimalMark, ledgerCurrency: string) {
   const words = fold(query).split(/\s+/).filter(Boolean);
+  const numbers = new Set(words.filter((word) => /\d/.test(withLatinDigits(word))));
   const amounts = new Map<string, number | undefined>();
   const isAmount = (word: string, amount: number, currency: string) => {
+    if (!numbers.has(word)) return false;
     const key = `${currency} ${word}`;
     if (!amounts.has(key)) amounts.set(key, readTypedAmount(word, currency, mark).amount);
     return amounts.get(key) === Math.abs(amount);
@@ -14,7 +25,7 @@ export function entryMatcher(query: string, mark: DecimalMark, ledgerCurrency: s
 
   return (entry: EntryFields): boolean => {
     if (words.length === 0) return true;
-    const text = fold(`${entry.payee} ${entry.note}`);
+    const text = foldedTextOf(entry);
     return words.every(
       (word) =>
         text.includes(word) ||

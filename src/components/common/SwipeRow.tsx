@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { themedStyles } from '@/src/hooks/common/useTheme';
@@ -16,16 +16,30 @@ export interface SwipeAction {
 }
 
 interface SwipeRowProps {
+  /** What the row shows. It closes when that changes. */
+  id: string;
   /** Shortcuts only: each must also be reachable by tapping the row. */
   actions: readonly SwipeAction[];
   /** Wrap the row's press in `unlessSwiped`, since the end of a drag also counts as one. */
   children(unlessSwiped: (onPress: () => void) => () => void): ReactNode;
 }
 
-export function SwipeRow({ actions, children }: SwipeRowProps) {
+export function SwipeRow({ id, actions, children }: SwipeRowProps) {
   const styles = useStyles();
   const row = useRef<SwipeableMethods>(null);
-  const [swiped, setSwiped] = useState(false);
+  const [swipedId, setSwipedId] = useState<string | null>(null);
+  const swiped = swipedId === id;
+  const shownId = useRef(id);
+  // Swipeable rebuilds its gestures whenever one of its callbacks changes.
+  const onDrag = useCallback(() => setSwipedId(shownId.current), []);
+  const onClose = useCallback(() => setSwipedId(null), []);
+
+  useLayoutEffect(() => {
+    shownId.current = id;
+    if (swipedId === null || swiped) return;
+    row.current?.reset();
+    onClose();
+  }, [id, swipedId, swiped, onClose]);
 
   const renderActions = () => (
     <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
@@ -54,8 +68,8 @@ export function SwipeRow({ actions, children }: SwipeRowProps) {
       enabled={actions.length > 0}
       overshootRight={false}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setSwiped(true)}
-      onSwipeableClose={() => setSwiped(false)}
+      onSwipeableOpenStartDrag={onDrag}
+      onSwipeableClose={onClose}
       childrenContainerStyle={styles.face}
     >
       {children((onPress) => () => !swiped && onPress())}

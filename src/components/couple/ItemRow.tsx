@@ -57,7 +57,9 @@ export function ItemRow({ couple, line, onToggle, onOpen }: ItemRowProps) {
           </Text>
         )}
       </Checkbox>
-      <Avatar {...personIn(couple, item.seat)} size={24} />
+      <View style={styles.author}>
+        <Avatar {...personIn(couple, item.seat)} size={24} />
+      </View>
       <Touchable
         aria-label={t('couple.more', { text: item.text })}
         onPress={onOpen}
@@ -90,5 +92,6 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   ticked: { borderColor: colors.accent, backgroundColor: colors.accent },
   struck: { textDecorationLine: 'line-through' },
+  author: { justifyContent: 'center', paddingLeft: 12, marginRight: -8 },
   more: { alignItems: 'center' },
 }));

@@ -3,57 +3,72 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { spendingOf, type Entry } from '@/domain/ledger/entry';
 import type { Ledger } from '@/domain/ledger/ledger';
-import type { Day } from '@/domain/values/day';
 import { groupBy } from '@/domain/values/lists';
 import { negate, sumOf, type Amount } from '@/domain/values/money';
 import { GUTTER } from '@/src/constants/theme';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { useEntryActions } from '@/src/hooks/ledger/useEntryActions';
+import { createKeyRecycler } from '@/src/utils/recycledKeys';
 import { CardSlice, DayHeading, FAB_CLEARANCE, SwipeRow, TILE_INSET } from '../common';
 import { EntryRow, type EntryRowProps } from './EntryRow';
 import { EntrySheet } from './EntrySheet';
 
-type Item = { key: string } & (
-  | { type: 'day'; day: Day; spent: Amount }
-  | { type: 'entry'; entry: Entry; first: boolean; last: boolean }
-);
+interface Item {
+  key: string;
+  entry: Entry;
+  /** Set on the first entry of each day, which carries the day's heading. */
+  spentThatDay: Amount | null;
+  last: boolean;
+}
 
-const itemsOf = (entries: readonly Entry[]): Item[] =>
-  [...groupBy(entries, ({ date }) => date)].flatMap(([day, ofDay]): Item[] => [
-    { type: 'day', key: day, day, spent: sumOf(ofDay, spendingOf) },
-    ...ofDay.map((entry, index): Item => ({
-      type: 'entry',
-      key: entry.id,
+const itemsOf = (entries: readonly Entry[], keys: ReadonlyMap<string, string>): Item[] =>
+  [...groupBy(entries, ({ date }) => date).values()].flatMap((ofDay) =>
+    ofDay.map((entry, index) => ({
+      key: keys.get(entry.id) ?? entry.id,
       entry,
-      first: index === 0,
+      spentThatDay: index === 0 ? sumOf(ofDay, spendingOf) : null,
       last: index === ofDay.length - 1,
     })),
-  ]);
+  );
 
-const SwipeableEntry = memo(function SwipeableEntry({ ledger, entry, onOpen }: EntryRowProps) {
+const ListedEntry = memo(function ListedEntry({
+  spentThatDay,
+  last,
+  ledger,
+  entry,
+  onOpen,
+}: EntryRowProps & Omit<Item, 'key'>) {
   const { t } = useTranslation();
-  const actions = useEntryActions(ledger, entry);
+  const [format, actions] = [useFormat(), useEntryActions(ledger, entry)];
+  const total = spentThatDay
+    ? format.money(negate(spentThatDay), ledger.currency, { signed: true })
+    : undefined;
   return (
-    <SwipeRow
-      key={entry.id}
-      actions={
-        actions
-          ? [
-              { label: t('common.edit'), icon: 'pencil', onPress: actions.edit },
-              {
-                label: t('common.delete'),
-                icon: 'trash',
-                destructive: true,
-                onPress: actions.remove,
-              },
-            ]
-          : []
-      }
-    >
-      {(unlessSwiped) => (
-        <EntryRow ledger={ledger} entry={entry} onOpen={unlessSwiped(() => onOpen(entry.id))} />
-      )}
-    </SwipeRow>
+    <>
+      {spentThatDay !== null && <DayHeading day={entry.date} total={total} />}
+      <CardSlice first={spentThatDay !== null} last={last} inset={TILE_INSET}>
+        <SwipeRow
+          id={entry.id}
+          actions={
+            actions
+              ? [
+                  { label: t('common.edit'), icon: 'pencil', onPress: actions.edit },
+                  {
+                    label: t('common.delete'),
+                    icon: 'trash',
+                    destructive: true,
+                    onPress: actions.remove,
+                  },
+                ]
+              : []
+          }
+        >
+          {(unlessSwiped) => (
+            <EntryRow ledger={ledger} entry={entry} onOpen={unlessSwiped(() => onOpen(entry.id))} />
+          )}
+        </SwipeRow>
+      </CardSlice>
+    </>
   );
 });
 
@@ -67,28 +82,25 @@ interface EntryListProps {
 
 /** Entries by day. It scrolls by itself, so its Screen must be `fixed`. */
 export function EntryList({ ledger, entries, header, empty }: EntryListProps) {
-  const format = useFormat();
-  const items = useMemo(() => itemsOf(entries), [entries]);
+  const [recycle] = useState(createKeyRecycler);
+  const items = useMemo(
+    () => itemsOf(entries, recycle(entries.map(({ id }) => id))),
+    [entries, recycle],
+  );
   const [openId, setOpenId] = useState<string | null>(null);
   const open = openId && entries.find(({ id }) => id === openId);
 
   const renderItem = useCallback(
-    ({ item }: { item: Item }) =>
-      item.type === 'day' ? (
-        <DayHeading
-          day={item.day}
-          total={
-            item.spent === 0
-              ? undefined
-              : format.money(negate(item.spent), ledger.currency, { signed: true })
-          }
-        />
-      ) : (
-        <CardSlice first={item.first} last={item.last} inset={TILE_INSET}>
-          <SwipeableEntry ledger={ledger} entry={item.entry} onOpen={setOpenId} />
-        </CardSlice>
-      ),
-    [ledger, format],
+    ({ item: { entry, spentThatDay, last } }: { item: Item }) => (
+      <ListedEntry
+        ledger={ledger}
+        entry={entry}
+        spentThatDay={spentThatDay}
+        last={last}
+        onOpen={setOpenId}
+      />
+    ),
+    [ledger],
   );
 
   return (
@@ -96,7 +108,6 @@ export function EntryList({ ledger, entries, header, empty }: EntryListProps) {
       <FlatList
         data={items}
         renderItem={renderItem}
-        initialNumToRender={12}
         windowSize={3}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
