@@ -47,7 +47,7 @@ module.exports = {
     onPhone('ios'),
     onPhone('android'),
     onNode('rules', ['<rootDir>/test/rules/**/*.test.ts']),
-    onNode('endurance', ['<rootDir>/test/endurance/**/*.test.ts']),
+    onNode('endurance', ['<rootDir>/test/{endurance,stored}/**/*.test.ts']),
     onNode('functions', ['<rootDir>/test/functions/**/*.test.ts'], {
       setupFilesAfterEnv: ['<rootDir>/test/functions/setup.ts'],
     }),

@@ -17,10 +17,10 @@ export type PlusRefusal =
   | 'storeRefused'
   | 'storeUnreachable';
 
-export const ownsPlus = (standing: Standing, now: number): boolean =>
+const ownsPlus = (standing: Standing, now: number): boolean =>
   standing.plusLifetime || (standing.plusUntil ?? 0) > now;
 
-export const inheritsPlus = (standing: Standing, now: number): boolean =>
+const inheritsPlus = (standing: Standing, now: number): boolean =>
   standing.partnerPlusLifetime || (standing.partnerPlusUntil ?? 0) > now;
 
 export const hasPlus = (standing: Standing, now: number): boolean =>

@@ -27,7 +27,7 @@ const levelOf = (line: TextLine, slope: number) => line.y + line.height / 2 - sl
 const rowLevel = (row: Row, slope: number) =>
   sumOf(row, (line) => levelOf(line, slope)) / row.length;
 
-export const heightOf = (row: Row): number => sumOf(row, (line) => line.height) / row.length;
+const heightOf = (row: Row): number => sumOf(row, (line) => line.height) / row.length;
 
 /** Two spaces part the lines, so that their digits never run together as one number. */
 export const textOf = (row: Row): string => row.map((line) => line.text).join('  ');

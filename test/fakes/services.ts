@@ -1,4 +1,5 @@
 import type { Services } from '@/src/services';
+import { fakeReceiptReader } from './receiptReader';
 import { MemoryStorage } from './storage';
 
 const resolving = (value?: unknown) => jest.fn().mockResolvedValue(value);
@@ -32,7 +33,7 @@ export const fakeServices = (overrides: Partial<Services> = {}): Services => ({
     manage: resolving(),
   },
   widgets: { show: resolving(), clear: resolving() },
-  receiptReader: { read: resolving([]) },
+  receiptReader: fakeReceiptReader(),
   receiptPhotos: {
     keep: resolving(),
     uriOf: resolving(null),

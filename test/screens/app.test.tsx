@@ -28,7 +28,7 @@ it('logs an expense from Home in three taps besides the digits', async () => {
   await press('Save expense');
 
   await waitFor(() => expect(screen.getByTestId('ledger-card')).toHaveTextContent(/\$12\.50/));
-  expect(screen.getByText('1-day streak')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1-day streak')).toBeOnTheScreen();
   expect(server.sent[0].fields).toMatchObject({ amount: -1250, categoryId: 'personal_dining' });
 });
 

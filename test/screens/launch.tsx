@@ -6,11 +6,16 @@ import { fakeServices } from '../fakes/services';
 // The router's testing library brings Reanimated's own mock, which lacks this hook.
 jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
 
-export const pass = (milliseconds: number) => act(async () => void (await jest.advanceTimersByTimeAsync(milliseconds)));
+export const pass = (milliseconds: number) =>
+  act(async () => void (await jest.advanceTimersByTimeAsync(milliseconds)));
 
 /** Starts the whole app, with native components, on a fake device and server. */
-export async function launch({ backend = fakeBackend().backend, link = '/', today = '2027-03-18' }) {
-  const services = fakeServices();
+export async function launch({
+  backend = fakeBackend().backend,
+  services = fakeServices(),
+  link = '/',
+  today = '2027-03-18',
+}) {
   const runtime = createRuntime({ backend, services });
   function OnThatDay({ children }) {
     // Rendering the router puts a new clock in place.

@@ -1,18 +1,14 @@
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { AppState, type AppStateStatus } from 'react-native';
 import { giftFields } from '@/dev/seed/gifts';
 import { newProfile } from '@/domain/account/collections';
 import { ONLY } from '@/domain/records/envelope';
-import { createRuntime, RuntimeContext } from '@/src/hooks/session/runtime';
 import { fakeBackend, PERSONAL } from '../fakes/backend';
 import { fakeServices } from '../fakes/services';
-
-Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => true });
-
-const pass = (milliseconds: number) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+import { launch, pass } from './launch';
 
 /** Opens the app on a phone whose prompt, like a real one, takes the app out of the foreground. */
-async function openLocked(initialUrl: string, biometric: boolean) {
+async function openLocked(link: string, biometric: boolean) {
   const listeners = new Set<(state: AppStateStatus) => void>();
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     listeners.add(listener);
@@ -26,13 +22,7 @@ async function openLocked(initialUrl: string, biometric: boolean) {
   add(PERSONAL.space, 'giftNotes', { id: 'scarf', ...giftFields() });
   const [services, answers] = [fakeServices(), []];
   services.lock.askBiometrics = () => new Promise((resolve) => answers.push(resolve));
-  const runtime = createRuntime({ backend, services });
-  renderRouter('./app', {
-    initialUrl,
-    wrapper: (props) => <RuntimeContext value={runtime} {...props} />,
-  });
-  await pass(200);
-  await pass(200);
+  await launch({ backend, services, link });
 
   async function answer(outcome: string, after = 100) {
     await become('inactive');

@@ -82,6 +82,7 @@ interface EntryListProps {
 
 /** Entries by day. It scrolls by itself, so its Screen must be `fixed`. */
 export function EntryList({ ledger, entries, header, empty }: EntryListProps) {
+  const [scrolled, setScrolled] = useState(false);
   const [recycle] = useState(createKeyRecycler);
   const items = useMemo(
     () => itemsOf(entries, recycle(entries.map(({ id }) => id))),
@@ -108,7 +109,9 @@ export function EntryList({ ledger, entries, header, empty }: EntryListProps) {
       <FlatList
         data={items}
         renderItem={renderItem}
-        windowSize={3}
+        // Rows far below the fold are drawn only once the list is being scrolled.
+        windowSize={scrolled ? 7 : 1.5}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
         keyboardShouldPersistTaps="handled"

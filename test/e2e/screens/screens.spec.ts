@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { linksFor } from '@/dev/demo/routes';
+import { showFace } from '../account/steps';
 import { addPerson, expect, test } from '../support';
 import type { Phone } from '../support/phone';
 import { accessFaults, layoutFaults } from './audit';
@@ -10,10 +11,12 @@ const SIGNED_OUT = ['/sign-in', '/verify?email=maximiliana.konstantinopoulou@exa
 const NOT_SCREENS = ['/add', '/undo'];
 
 /** SCREENSHOTS=folder keeps a picture of each screen as it is checked. */
-async function visit({ page }: Phone, links: string[]) {
+async function visit(phone: Phone, links: string[]) {
+  const { page } = phone;
   const faults = new Set<string>();
   for (const link of links) {
     await page.goto(link);
+    if (link.startsWith('/vault')) await showFace(phone);
     await page.locator('h1, button').filter({ visible: true }).first().waitFor();
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 
@@ -73,7 +76,8 @@ test('full: every screen with long names and nine-digit amounts', async ({ openP
     .filter((file) => file.endsWith('.tsx') && !/[_+]/.test(file))
     .map(
       (file) =>
-        `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, '').replace(/\[\w+\]/g, '[^/]+') || '/',
+        `/${file}`.replace(/\/\([\w,]+\)|(\/index)?\.tsx$/g, '').replace(/\[\w+\]/g, '[^/]+') ||
+        '/',
     )
     .filter((route) => !paths.some((path) => new RegExp(`^${route}$`).test(path)));
   expect(unvisited).toEqual([]);
