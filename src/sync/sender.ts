@@ -15,6 +15,12 @@ const PASSING: RefusalReason[] = ['offline', 'signedOut', 'unexpected'];
 const isNewTypedEntry = ({ edit }: Queued) =>
   edit.collection === 'entries' && edit.baseVersion === null && !edit.yields;
 
+/** After this many in a row, the cause is shared: the rest that were made with them are refused too. */
+const REFUSALS_TRIED_ALONE = 5;
+
+const madeTogether = ({ edit: a }: Queued, { edit: b }: Queued) =>
+  placeKey(a) === placeKey(b) && a.editedAt === b.editedAt;
+
 /** The edits at the head of the queue that were made together, in one place. */
 function nextBatch(waiting: Queued[], size: number): Queued[] {
   const [first] = waiting;
@@ -24,11 +30,10 @@ function nextBatch(waiting: Queued[], size: number): Queued[] {
 
   const recordIds = new Set<string>();
   const candidates = waiting.slice(0, size);
-  const end = candidates.findIndex(({ edit }) => {
-    const belongs =
-      placeKey(edit) === placeKey(first.edit) && edit.editedAt === first.edit.editedAt;
-    return !belongs || recordIds.size === recordIds.add(edit.recordId).size;
-  });
+  const end = candidates.findIndex(
+    (item) =>
+      !madeTogether(item, first) || recordIds.size === recordIds.add(item.edit.recordId).size,
+  );
   return end < 0 ? candidates : candidates.slice(0, end);
 }
 
@@ -37,6 +42,7 @@ export class Sender {
   private sending = false;
   private stopped = false;
   private failures = 0;
+  private refusalsInARow = 0;
   private batchSize = BATCH_SIZE;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -74,24 +80,32 @@ export class Sender {
   private async sendNext(): Promise<boolean> {
     const batch = nextBatch(this.outbox.waiting(), this.batchSize);
     const edits = batch.map(({ edit }) => edit);
-    const [place] = edits;
-    if (!place) return false;
+    const [first] = batch;
+    if (!first) return false;
 
     try {
-      const stored = await withTimeout(this.remote.send(place, edits), timeLimitFor(batch));
+      const stored = await withTimeout(this.remote.send(first.edit, edits), timeLimitFor(batch));
       if (this.stopped) return false;
       // In this order, a restart between any two steps still shows the record.
-      await this.mirror.put(place, stored);
+      await this.mirror.put(first.edit, stored);
       await this.mirror.save();
       if (!this.stopped) await this.outbox.remove(batch);
       this.batchSize = Math.min(BATCH_SIZE, this.batchSize * 2);
+      this.refusalsInARow = 0;
     } catch (error) {
       const { reason } = toRefusal(error);
       if (this.stopped || PASSING.includes(reason)) throw error;
       // Halving finds the refused edit without taking its neighbours with it.
       if (batch.length > 1) this.batchSize = Math.ceil(batch.length / 2);
-      else await this.outbox.refuse(batch, reason);
+      else await this.refuse(first, reason);
     }
     return true;
+  }
+
+  private async refuse(item: Queued, reason: RefusalReason) {
+    const withIt = this.outbox.waiting().filter((other) => madeTogether(other, item));
+    const refused = ++this.refusalsInARow < REFUSALS_TRIED_ALONE ? [item] : withIt;
+    if (refused.length === withIt.length) this.refusalsInARow = 0;
+    await this.outbox.refuse(refused, reason);
   }
 }

@@ -195,6 +195,19 @@ it('keeps each setting as it was last changed, on whichever device', async () =>
     await shows(sync, { displayName: 'Later', biometric: true, maskWidget: true });
 });
 
+it('gives up on a refused import without trying every row', async () => {
+  const maya = await addPerson('Maya');
+  const device = await addDevice(maya);
+  const send = jest.fn(device.remote.send);
+  const sync = await device.open({ remote: { ...device.remote, send } });
+  const fields = entryFields(maya, maya.personal, { cost: '1', importId: 'expired' });
+  await sync.commit(times(300, (index) => creating(maya.space, 'entries', `row${index}`, fields)));
+  await sync.allSent();
+
+  expect(sync.store.getState().refused).toHaveLength(300);
+  expect(send.mock.calls.length).toBeLessThan(20);
+});
+
 it('sends a typed entry ahead of rows that are being imported', async () => {
   const maya = await addPerson('Maya');
   const sync = await (await addDevice(maya)).open({ connected: false });

@@ -49,6 +49,15 @@ it('signs one address into one account, however it is typed, and each code works
   expect(await getAuth().getUser(userId)).toMatchObject({ email, emailVerified: true });
 });
 
+it('never signs an address into an account that claimed it without proof', async () => {
+  const { email, request, verify } = setUp();
+  const squatter = await getAuth().createUser({ email, emailVerified: false });
+  await request();
+  const userId = userIdIn(await verify());
+  expect(userId).not.toBe(squatter.uid);
+  expect((await getAuth().getUserByEmail(email)).uid).toBe(userId);
+});
+
 it('stores neither the code nor the address', async () => {
   const { email, code, request } = setUp();
   await request();

@@ -53,7 +53,7 @@ it(
         expect(widgetNow.small.content).toMatchObject({ spent });
         await open('/ledger');
         const rows = screen.UNSAFE_getByType(FlatList).props.data;
-        expect(sumOf(rows, (dayOrEntry: any) => dayOrEntry.spent ?? 0)).toBe(cents);
+        expect(sumOf(rows, (row: any) => row.spentThatDay ?? 0)).toBe(cents);
         await open('/plan');
         expect(shownIn('budget-total')).not.toEqual([]);
         await open('/insights');

@@ -1,11 +1,13 @@
 import { Tabs } from 'expo-router';
 import { TabBar } from '@/src/components/shell/TabBar';
+import { TabScene } from '@/src/components/shell/TabScene';
 
 export default function TabsLayout() {
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenLayout={(props) => <TabScene {...props} />}
+      screenOptions={{ headerShown: false }}
     />
   );
 }

@@ -6,13 +6,13 @@ import { deleteUnusedAccount } from '../account/deleteAccount';
 import { callable } from '../platform/callable';
 import { keepAppleGrant, revokeAppleGrant } from './appleGrants';
 import { forgetAddress, type SignInContext } from './codes';
-import { findUser } from './users';
+import { findOwnerOf, findUser } from './users';
 import { spendCode } from './verifyCode';
 
 async function setEmail(context: SignInContext, user: UserRecord, email: string, code: string) {
   // The code comes first, so only an address's owner learns whether it has an account.
   await spendCode(context, email, code);
-  const holder = await findUser({ email });
+  const holder = await findOwnerOf(email);
   if (holder && holder.uid !== user.uid && !(await deleteUnusedAccount(context, holder.uid))) {
     throw new Refusal('emailTaken');
   }

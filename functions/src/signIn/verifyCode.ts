@@ -5,7 +5,7 @@ import { verifyCodeCall } from '@/domain/signIn/calls';
 import { openCallable } from '../platform/callable';
 import { transactThenRefuse } from '../platform/verdict';
 import { codeRef, keyedHash, type SignInContext, type StoredCode } from './codes';
-import { findUser } from './users';
+import { findOwnerOf } from './users';
 
 export const spendCode = (context: SignInContext, email: string, code: string) =>
   transactThenRefuse(async (transaction) => {
@@ -24,7 +24,7 @@ export const spendCode = (context: SignInContext, email: string, code: string) =
   });
 
 async function userIdFor(email: string): Promise<string> {
-  const known = await findUser({ email });
+  const known = await findOwnerOf(email);
   return (known ?? (await getAuth().createUser({ email, emailVerified: true }))).uid;
 }
 

@@ -6,7 +6,7 @@ import type { Ledger } from '@/domain/ledger/ledger';
 import { useBudgetStanding } from '@/src/hooks/budgets/useBudgetStanding';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { useCategories } from '@/src/hooks/ledger/useCategories';
-import { useBudgetMonth } from '@/src/hooks/ledger/useTotals';
+import { useBudgetMonth } from '@/src/hooks/ledger/useBudgetMonth';
 import { Text } from '../common';
 import { standingLook } from './standingLook';
 

@@ -5,7 +5,7 @@ import type { Category } from '@/domain/ledger/category';
 import type { Ledger } from '@/domain/ledger/ledger';
 import { addMonths, type Month } from '@/domain/values/day';
 import { useBudgetStanding } from '@/src/hooks/budgets/useBudgetStanding';
-import { useBudgetMonth } from '@/src/hooks/ledger/useTotals';
+import { useBudgetMonth } from '@/src/hooks/ledger/useBudgetMonth';
 import { useCoverage } from '@/src/hooks/records/useRecords';
 import { CategoriesRow } from '../categories/CategoriesRow';
 import { Arriving, ListCard, Notice, Section, Stepper, TILE_INSET } from '../common';

@@ -12,7 +12,7 @@ import { useSuggestions } from '@/src/hooks/budgets/useSuggestions';
 import { useAction } from '@/src/hooks/common/useAction';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { useSchemaForm } from '@/src/hooks/common/useSchemaForm';
-import { useBudgetMonth } from '@/src/hooks/ledger/useTotals';
+import { useBudgetMonth } from '@/src/hooks/ledger/useBudgetMonth';
 import {
   AmountField,
   Button,

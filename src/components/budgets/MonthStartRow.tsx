@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Ledger } from '@/domain/ledger/ledger';
 import { useAction } from '@/src/hooks/common/useAction';
 import { useFormat } from '@/src/hooks/common/useFormat';
-import { useBudgetMonth } from '@/src/hooks/ledger/useTotals';
+import { useBudgetMonth } from '@/src/hooks/ledger/useBudgetMonth';
 import { useEditLedger } from '@/src/hooks/subLedgers/useEditLedger';
 import { Button, IconTile, Notice, RefusalNotice, Row, Sheet, Text } from '../common';
 import { DayGrid } from '../recurring/DayGrid';

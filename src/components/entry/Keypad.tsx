@@ -1,11 +1,13 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { decimalsOf } from '@/domain/values/currency';
-import { KEYS, pressKey } from '@/domain/values/keypad';
+import { KEYS, pressKey, type Key } from '@/domain/values/keypad';
 import { chunk } from '@/domain/values/lists';
 import { RADIUS } from '@/src/constants/theme';
 import { haptics } from '@/src/hooks/common/haptics';
 import { useFormat } from '@/src/hooks/common/useFormat';
+import { useStableCallback } from '@/src/hooks/common/useStableCallback';
 import { themedStyles } from '@/src/hooks/common/useTheme';
 import { HStack, Icon, Text, Touchable, VStack } from '../common';
 
@@ -20,7 +22,13 @@ interface KeypadProps {
   onChange(text: string): void;
 }
 
-export function Keypad({ text, currency, onChange }: KeypadProps) {
+const Keys = memo(function Keys({
+  currency,
+  onKey,
+}: {
+  currency: string;
+  onKey(key: Key | 'clear'): void;
+}) {
   const { t } = useTranslation();
   const [styles, { decimalMark }] = [useStyles(), useFormat()];
   const gap = useSnugGap();
@@ -40,9 +48,9 @@ export function Keypad({ text, currency, onChange }: KeypadProps) {
               disabled={key === '.' && decimalsOf(currency) === 0}
               onPress={() => {
                 haptics.tick();
-                onChange(pressKey(text, key, currency));
+                onKey(key);
               }}
-              onLongPress={key === 'back' ? () => onChange('') : undefined}
+              onLongPress={key === 'back' ? () => onKey('clear') : undefined}
               style={styles.key}
               pressedStyle={styles.pressed}
             >
@@ -59,6 +67,14 @@ export function Keypad({ text, currency, onChange }: KeypadProps) {
       ))}
     </VStack>
   );
+});
+
+/** The keys are drawn once, however often the amount changes. */
+export function Keypad({ text, currency, onChange }: KeypadProps) {
+  const onKey = useStableCallback((key: Key | 'clear') =>
+    onChange(key === 'clear' ? '' : pressKey(text, key, currency)),
+  );
+  return <Keys currency={currency} onKey={onKey} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Ledger } from '@/domain/ledger/ledger';
 import { useBudgetStanding } from '@/src/hooks/budgets/useBudgetStanding';
 import { themedStyles } from '@/src/hooks/common/useTheme';
-import { useBudgetMonth } from '@/src/hooks/ledger/useTotals';
+import { useBudgetMonth } from '@/src/hooks/ledger/useBudgetMonth';
 import { useSummaries } from '@/src/hooks/records/useRecords';
 import { HStack, Icon, ListCard, Text, Touchable } from '../common';
 import { DonutPanel } from '../insights/DonutPanel';

@@ -6,7 +6,7 @@ import type { Month } from '@/domain/values/day';
 import { GUTTER } from '@/src/constants/theme';
 import { useCategories } from '@/src/hooks/ledger/useCategories';
 import { useFilteredEntries } from '@/src/hooks/ledger/useFilteredEntries';
-import { useBudgetMonth } from '@/src/hooks/ledger/useTotals';
+import { useBudgetMonth } from '@/src/hooks/ledger/useBudgetMonth';
 import {
   Arriving,
   Chip,

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { addMonths, type Month } from '@/domain/values/day';
 import { chunk } from '@/domain/values/lists';
 import { useFormat } from '@/src/hooks/common/useFormat';
@@ -25,11 +26,12 @@ export function MonthSheet({ value, onChange, onClose }: MonthSheetProps) {
           {row.map((month) => (
             <Button
               key={month}
-              label={format.day(`${month}-01`, 'shortMonth')}
+              label={format.day(`${month}-01`, 'month')}
               aria-label={format.day(`${month}-01`, 'monthAndYear')}
               variant={month === value ? 'primary' : 'neutral'}
               small
               grow
+              style={styles.month}
               onPress={() => {
                 onClose();
                 onChange(month);
@@ -41,3 +43,5 @@ export function MonthSheet({ value, onChange, onClose }: MonthSheetProps) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ month: { paddingHorizontal: 4 } });

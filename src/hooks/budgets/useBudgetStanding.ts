@@ -3,7 +3,7 @@ import { monthStanding, type Books, type MonthStanding } from '@/domain/budgets/
 import type { Ledger } from '@/domain/ledger/ledger';
 import type { Month } from '@/domain/values/day';
 import { useCategories } from '../ledger/useCategories';
-import { useBudgetMonth } from '../ledger/useTotals';
+import { useBudgetMonth } from '../ledger/useBudgetMonth';
 import { useRecords, useSummaries } from '../records/useRecords';
 
 export function useBooks(ledger: Ledger): Books {

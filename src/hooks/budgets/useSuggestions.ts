@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { suggestLimits } from '@/domain/budgets/suggestions';
 import type { Ledger } from '@/domain/ledger/ledger';
-import { useBudgetMonth } from '../ledger/useTotals';
+import { useBudgetMonth } from '../ledger/useBudgetMonth';
 import { useCoverage } from '../records/useRecords';
 import { useBooks } from './useBudgetStanding';
 

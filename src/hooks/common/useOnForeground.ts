@@ -1,15 +1,13 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useStableCallback } from './useStableCallback';
 
 export function useOnForeground(onForeground: () => void) {
-  const latest = useRef(onForeground);
-  useEffect(() => {
-    latest.current = onForeground;
-  });
+  const notify = useStableCallback(onForeground);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') latest.current();
+      if (state === 'active') notify();
     });
     return () => subscription.remove();
-  }, []);
+  }, [notify]);
 }

@@ -6,7 +6,7 @@ import type { Ledger } from '@/domain/ledger/ledger';
 import { addMonths, monthOf, monthSchema, type DayRange, type Month } from '@/domain/values/day';
 import { useFormat } from '../common/useFormat';
 import { useToday } from '../common/useToday';
-import { useBudgetMonth } from '../ledger/useTotals';
+import { useBudgetMonth } from '../ledger/useBudgetMonth';
 
 /** The month that the route names, or else `fallback` or the current one, with its stepper. */
 export function usePeriod(ledger: Ledger, fallback?: Month) {

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { use, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Summaries } from '@/domain/ledger/summary';
@@ -7,12 +7,15 @@ import type { Space } from '@/domain/records/space';
 import type { Month } from '@/domain/values/day';
 import { placeKey, shardKey, type Coverage, type RecordState } from '@/src/store/recordStore';
 import { useSync } from '../session/useSession';
+import { TabStoreContext } from './useTabStore';
 
 const NONE: readonly never[] = [];
 const NO_SUMMARIES: Summaries = {};
 
-export const useRecordState = <Value>(select: (state: RecordState) => Value): Value =>
-  useStore(useSync().store, select);
+export function useRecordState<Value>(select: (state: RecordState) => Value): Value {
+  const { store } = useSync();
+  return useStore(use(TabStoreContext) ?? store, select);
+}
 
 /** The live records of a collection that is not monthly. With no space, there are none. */
 export const useRecords = <Name extends CollectionName>(

@@ -5,7 +5,7 @@ import { useHasPlus } from '../plus/usePlus';
 import { useRuntime } from '../session/runtime';
 import { useSnapshotMaker } from './useWidgetSnapshot';
 
-const AFTER_DRAWING = 50;
+const AFTER_DRAWING = 200;
 
 export function useWidgetUpkeep() {
   const { services, session } = useRuntime();
