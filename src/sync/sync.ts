@@ -105,7 +105,11 @@ export class Sync {
 
   async setConnected(connected: boolean) {
     this.connected = connected;
-    const switching = this.options.remote.setNetwork(connected);
+    const { remote } = this.options;
+    const switching = Promise.all([
+      this.followers.dropped && remote.setNetwork(false),
+      remote.setNetwork(connected),
+    ]);
     if (connected) {
       this.followers.start();
       this.sender.wake();

@@ -1,7 +1,7 @@
 import type { Faker } from '@faker-js/faker';
 import type { Person } from '@/dev/seed/people';
 import { Refusal } from '@/domain/server/refusal';
-import { DAY, HOUR } from '@/domain/values/duration';
+import { DAY, HOUR, SECOND } from '@/domain/values/duration';
 import type { Remote } from '@/src/api/remote';
 import type { KeyValueStorage } from '@/src/services/storage';
 import type { Sync } from '@/src/sync/sync';
@@ -10,6 +10,7 @@ import { addDevice } from './device';
 import type { Model } from './model';
 
 const CLOCK_ERRORS = [-365 * DAY, -2 * HOUR, 2 * HOUR, 365 * DAY];
+const FOLLOWED = ['households', 'entries'];
 const never = () => new Promise<never>(() => undefined);
 
 // One send at a time, so that the model knows their order.
@@ -60,6 +61,13 @@ export async function addUnreliablePhone(person: Person, model: Model, random: F
     };
     const remote: Remote = {
       ...device.remote,
+      // Thousands of operations pass in a minute here, so the cursor's overlap is cut to 15 s.
+      serverTime: async () => Date.now() + 45 * SECOND,
+      // Hundreds of reconnections to every other collection would only wear the emulator out.
+      listen: (place, ...rest) =>
+        FOLLOWED.includes(place.collection)
+          ? device.remote.listen(place, ...rest)
+          : () => undefined,
       async send(place, edits) {
         await step().then(lose);
         const stored = await inTurn(async () => {

@@ -1,8 +1,11 @@
+import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Card, Header, Screen, Section, Text } from '../common';
+import { Button, Card, Header, Screen, Section, Text } from '../common';
 
 function LegalText({ page }: { page: 'privacy' | 'terms' }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'legal' });
+  const router = useRouter();
+  const other = page === 'privacy' ? 'terms' : 'privacy';
   return (
     <Screen header={<Header title={t(`${page}.title`)} />}>
       <Card tinted feature>
@@ -15,6 +18,12 @@ function LegalText({ page }: { page: 'privacy' | 'terms' }) {
           </Text>
         </Section>
       ))}
+      <Button
+        label={t(`${other}.title`)}
+        variant="link"
+        small
+        onPress={() => router.replace(`/legal/${other}`)}
+      />
     </Screen>
   );
 }

@@ -42,7 +42,7 @@ test('suggested budgets take one tap, roll over, and leave earlier months as the
   await expect(phone.button('Edit the monthly budget')).toBeHidden();
 
   await phone.openTab('Home');
-  await phone.tap(/^Dining, /);
+  await phone.tap(/^Dining \$/);
   await expect(total).toContainText('$0.00 of $700');
 });
 

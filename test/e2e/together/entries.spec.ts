@@ -78,7 +78,8 @@ test('the log shows both of two edits, marks what is new, restores and pages', a
 
   const theo = await openPhone(couple.theo);
   await theo.openTab('Together');
-  await theo.tap('All activity 3 new');
+  // Theo has read none of the log, and only its latest fifty events are counted.
+  await theo.tap('All activity 3+ new');
   await expect(event(theo, 'Maya edited Bakery')).toContainText('Amount: $10.00 → $30.00');
   await expect(event(theo, 'Maya also edited Bakery offline')).toContainText('$20.00 → $30.00');
   await expect(theo.page.getByRole('img', { name: 'New', exact: true })).toHaveCount(3);
