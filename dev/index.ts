@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import './browserGaps';
+import { router } from 'expo-router';
 import { indexedDBLocalPersistence } from 'firebase/auth';
 import { createBackend } from '@/src/api/backend';
 import { start } from '@/src/start';
@@ -7,7 +8,6 @@ import { connectToEmulators, signInAs } from './emulated';
 import { onPanelMessage } from './panel/bridge';
 import { portsAroundApp } from './ports';
 import { standIns } from './standIns';
-import { router } from 'expo-router';
 
 const firebase = connectToEmulators(
   portsAroundApp(Number(location.port)),

@@ -1,18 +1,18 @@
 import type { Services } from '@/src/services';
+import { appleSignIn } from './appleSignIn';
+import { billing } from './billing';
 import { connectivity } from './connectivity';
+import { filePicker } from './filePicker';
 import { graphics } from './graphics';
-import { sharing } from './sharing';
-import { storage } from './storage';
+import { lock } from './lock';
 import { notifications } from './notifications';
 import { push } from './push';
-import { billing } from './billing';
-import { widgets } from './widgets';
-import { receiptReader } from './receiptReader';
-import { receiptPhotos } from './receiptPhotos';
 import { quickActions } from './quickActions';
-import { filePicker } from './filePicker';
-import { lock } from './lock';
-import { appleSignIn } from './appleSignIn';
+import { receiptPhotos } from './receiptPhotos';
+import { receiptReader } from './receiptReader';
+import { sharing } from './sharing';
+import { storage } from './storage';
+import { widgets } from './widgets';
 
 export const standIns: Services = {
   storage,

@@ -1,40 +1,40 @@
 import type { z } from 'zod';
 import { accountCollections } from '../account/collections';
-import { budgetCollections } from '../budgets/collections';
-import { householdCollections } from '../household/collections';
-import { ledgerCollections } from '../ledger/collections';
-import type { Collection, Writer } from './collection';
-import type { Stored } from './envelope';
-import { kindOfSpace, type Space } from './space';
 import { activityCollections } from '../activity/collections';
+import { budgetCollections } from '../budgets/collections';
 import { captureCollections } from '../capture/collections';
 import { coupleCollections } from '../couple/collections';
 import { goalCollections } from '../goals/collections';
+import { householdCollections } from '../household/collections';
+import { importCollections } from '../imports/collections';
+import { ledgerCollections } from '../ledger/collections';
 import { netWorthCollections } from '../netWorth/collections';
 import { noticeCollections } from '../notices/collections';
 import { reactionCollections } from '../reactions/collections';
 import { recurringCollections } from '../recurring/collections';
 import { tripCollections } from '../trips/collections';
 import { vaultCollections } from '../vault/collections';
-import { importCollections } from '../imports/collections';
+import type { Collection, Writer } from './collection';
+import type { Stored } from './envelope';
+import { kindOfSpace, type Space } from './space';
 
 /** Listing a collection here is all it takes to have it mirrored, queued and typed. */
 const COLLECTIONS = {
   ...accountCollections,
-  ...budgetCollections,
-  ...householdCollections,
-  ...ledgerCollections,
   ...activityCollections,
+  ...budgetCollections,
   ...captureCollections,
   ...coupleCollections,
   ...goalCollections,
+  ...householdCollections,
+  ...importCollections,
+  ...ledgerCollections,
   ...netWorthCollections,
   ...noticeCollections,
   ...reactionCollections,
   ...recurringCollections,
   ...tripCollections,
   ...vaultCollections,
-  ...importCollections,
 };
 
 export type CollectionName = keyof typeof COLLECTIONS;

@@ -1,12 +1,12 @@
+import type { AccountRefusal } from '../account/calls';
+import type { GoalRefusal } from '../goals/calls';
 import type { HouseholdRefusal } from '../household/calls';
+import type { ImportRefusal } from '../imports/calls';
 import type { InviteRefusal } from '../invites/calls';
+import type { LedgerRefusal } from '../ledger/calls';
 import type { PlusRefusal } from '../plus/entitlement';
 import type { SignInRefusal } from '../signIn/calls';
-import type { LedgerRefusal } from '../ledger/calls';
-import type { GoalRefusal } from '../goals/calls';
 import type { TripRefusal } from '../trips/calls';
-import type { ImportRefusal } from '../imports/calls';
-import type { AccountRefusal } from '../account/calls';
 
 export type CommonRefusal =
   'offline' | 'signedOut' | 'invalid' | 'notAllowed' | 'notFound' | 'storageFull' | 'unexpected';

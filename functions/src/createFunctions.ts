@@ -1,21 +1,21 @@
 import { serverTimeCall } from '@/domain/server/call';
 import { accountFunctions } from './account';
+import { entryFunctions } from './entries';
+import { fxFunctions } from './fx';
+import { goalFunctions } from './goals';
 import { householdFunctions } from './household';
+import { importFunctions } from './imports';
 import { inviteFunctions } from './invites';
+import { ledgerFunctions } from './ledgers';
+import type { PushSender } from './notices/push';
 import { callable } from './platform/callable';
 import type { Clock } from './platform/clock';
+import { plusFunctions } from './plus';
+import type { Stores } from './plus/stores';
+import { recurringFunctions } from './recurring';
 import { signInFunctions } from './signIn';
 import type { SignInServices } from './signIn/codes';
-import { ledgerFunctions } from './ledgers';
-import { entryFunctions } from './entries';
-import { recurringFunctions } from './recurring';
-import { goalFunctions } from './goals';
-import { fxFunctions } from './fx';
 import { tripFunctions } from './trips';
-import { plusFunctions } from './plus';
-import type { PushSender } from './notices/push';
-import type { Stores } from './plus/stores';
-import { importFunctions } from './imports';
 
 /** Everything that the functions reach outside Firebase. */
 export interface ServerServices extends Clock {

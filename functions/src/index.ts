@@ -1,11 +1,11 @@
 import { initializeApp } from 'firebase-admin/app';
 import { defineSecret, defineString } from 'firebase-functions/params';
 import { createFunctions } from './createFunctions';
-import { appleId } from './signIn/appleId';
-import { smtpMailer } from './signIn/mailer';
 import { noticePush } from './notices/push';
 import { appStore } from './plus/appStore';
 import { googlePlay } from './plus/googlePlay';
+import { appleId } from './signIn/appleId';
+import { smtpMailer } from './signIn/mailer';
 
 const smtpUrl = defineSecret('SMTP_URL');
 const codeKey = defineSecret('SIGN_IN_CODE_KEY');

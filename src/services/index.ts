@@ -1,17 +1,17 @@
+import type { AppleSignIn } from './appleSignIn';
+import type { Billing } from './billing';
 import type { Connectivity } from './connectivity';
+import type { FilePicker } from './filePicker';
 import type { Graphics } from './graphics';
-import type { Sharing } from './sharing';
-import type { KeyValueStorage } from './storage';
+import type { Lock } from './lock';
 import type { Notifications } from './notifications';
 import type { Push } from './push';
-import type { Billing } from './billing';
-import type { Widgets } from './widgets';
-import type { ReceiptReader } from './receiptReader';
-import type { ReceiptPhotos } from './receiptPhotos';
 import type { QuickActions } from './quickActions';
-import type { FilePicker } from './filePicker';
-import type { Lock } from './lock';
-import type { AppleSignIn } from './appleSignIn';
+import type { ReceiptPhotos } from './receiptPhotos';
+import type { ReceiptReader } from './receiptReader';
+import type { Sharing } from './sharing';
+import type { KeyValueStorage } from './storage';
+import type { Widgets } from './widgets';
 
 /** Everything that the app needs from the device. An entry point hands them in. */
 export interface Services {

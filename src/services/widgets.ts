@@ -1,5 +1,5 @@
-import { frameOf, messageFace, type WidgetSnapshot } from '@/domain/widgets/snapshot';
 import { dayAt } from '@/domain/values/day';
+import { frameOf, messageFace, type WidgetSnapshot } from '@/domain/widgets/snapshot';
 import { LEDGER_FILLS } from '@/src/constants/colors';
 import { en } from '@/src/locales/en';
 

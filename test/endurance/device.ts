@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { getFirestore } from 'firebase-admin/firestore';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
+import { getFirestore } from 'firebase-admin/firestore';
 import { connectToEmulators, signInAs } from '@/dev/emulated';
 import type { Person } from '@/dev/seed/people';
 import { ports } from '@/dev/stack/settings';

@@ -12,9 +12,9 @@ import { records } from '@/functions/src/platform/records';
 import { createBackend } from '@/src/api/backend';
 import { saving } from '@/src/sync/changes';
 import { startSession } from '@/src/sync/session';
+import { fakeServices } from '../fakes/services';
 import { MemoryStorage } from '../fakes/storage';
 import { addDevice, afterTest, connectPhone, eventually } from './device';
-import { fakeServices } from '../fakes/services';
 
 const log = (sync, person, payee: string) =>
   sync.commit(

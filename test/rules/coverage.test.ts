@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { getFirestore } from 'firebase-admin/firestore';
 import { collectionGroup, doc, getDoc, getDocs, setDoc } from 'firebase/firestore';
+import { getFirestore } from 'firebase-admin/firestore';
 import { COLLECTION_NAMES, collectionNamed } from '@/domain/records/collections';
 import { addWorld, clientOf, isAllowed } from './support';
 

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { getFirestore } from 'firebase-admin/firestore';
 import {
   collection,
   deleteDoc,
@@ -11,6 +10,7 @@ import {
   setDoc,
   setLogLevel,
 } from 'firebase/firestore';
+import { getFirestore } from 'firebase-admin/firestore';
 import { HOST, PROJECT_ID } from '@/dev/ports';
 import { addCouple, addPerson } from '@/dev/seed/people';
 import { addRecords } from '@/dev/seed/records';

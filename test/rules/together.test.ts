@@ -1,6 +1,6 @@
 import { collection, getDocs } from 'firebase/firestore';
-import { addPerson, link } from '@/dev/seed/people';
 import { entryFields } from '@/dev/seed/entryFields';
+import { addPerson, link } from '@/dev/seed/people';
 import { addEntries, addRecords } from '@/dev/seed/records';
 import { server } from '@/dev/seed/server';
 import { changeMembershipCall } from '@/domain/household/calls';

@@ -1,5 +1,5 @@
-import { addDays, addMonths, dayInMonth, monthOf } from '@/domain/values/day';
 import { onDayOfMonth } from '@/domain/recurring/schedule';
+import { addDays, addMonths, dayInMonth, monthOf } from '@/domain/values/day';
 import type { Demo } from '..';
 import { addRules } from '../../seed/planning';
 

@@ -5,8 +5,8 @@ import { isSpending } from '@/domain/ledger/entry';
 import type { Ledger } from '@/domain/ledger/ledger';
 import { useBudgetStanding } from '@/src/hooks/budgets/useBudgetStanding';
 import { useFormat } from '@/src/hooks/common/useFormat';
-import { useCategories } from '@/src/hooks/ledger/useCategories';
 import { useBudgetMonth } from '@/src/hooks/ledger/useBudgetMonth';
+import { useCategories } from '@/src/hooks/ledger/useCategories';
 import { Text } from '../common';
 import { standingLook } from './standingLook';
 

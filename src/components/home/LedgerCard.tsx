@@ -9,8 +9,8 @@ import { useFormat } from '@/src/hooks/common/useFormat';
 import { themedStyles, useTheme } from '@/src/hooks/common/useTheme';
 import { useToday } from '@/src/hooks/common/useToday';
 import { useCouple } from '@/src/hooks/household/useCouple';
-import { ledgerName } from '@/src/hooks/ledger/useLedgers';
 import { useBudgetMonth } from '@/src/hooks/ledger/useBudgetMonth';
+import { ledgerName } from '@/src/hooks/ledger/useLedgers';
 import { Badge, HStack, Icon, Money, ProgressBar, Text, Touchable, VStack } from '../common';
 import { LEDGER_LOOKS } from '../ledger/ledgerLooks';
 

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import type { Ledger } from '@/domain/ledger/ledger';
 import type { Month } from '@/domain/values/day';
 import { GUTTER } from '@/src/constants/theme';
+import { useBudgetMonth } from '@/src/hooks/ledger/useBudgetMonth';
 import { useCategories } from '@/src/hooks/ledger/useCategories';
 import { useFilteredEntries } from '@/src/hooks/ledger/useFilteredEntries';
-import { useBudgetMonth } from '@/src/hooks/ledger/useBudgetMonth';
 import {
   Arriving,
   Chip,

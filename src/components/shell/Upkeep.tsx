@@ -1,14 +1,14 @@
 import { memo, useEffect, useState } from 'react';
+import { usePhotoUpkeep } from '@/src/hooks/capture/usePhotoUpkeep';
 import { useQuickActions } from '@/src/hooks/capture/useQuickActions';
 import { usePendingRates } from '@/src/hooks/fx/usePendingRates';
+import { useImportUpkeep } from '@/src/hooks/imports/useImportUpkeep';
 import { useSnapshotUpkeep } from '@/src/hooks/netWorth/useSnapshotUpkeep';
 import { useNoticeDelivery } from '@/src/hooks/notices/useNoticeDelivery';
 import { usePurchaseUpkeep } from '@/src/hooks/plus/usePurchaseUpkeep';
 import { useRecurringJobs } from '@/src/hooks/recurring/useRecurringJobs';
 import { usePendingTripRates } from '@/src/hooks/trips/usePendingTripRates';
 import { useWidgetUpkeep } from '@/src/hooks/widgets/useWidgetUpkeep';
-import { usePhotoUpkeep } from '@/src/hooks/capture/usePhotoUpkeep';
-import { useImportUpkeep } from '@/src/hooks/imports/useImportUpkeep';
 
 const JOBS = [
   useImportUpkeep,

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { monthStanding, type Books, type MonthStanding } from '@/domain/budgets/standing';
 import type { Ledger } from '@/domain/ledger/ledger';
 import type { Month } from '@/domain/values/day';
-import { useCategories } from '../ledger/useCategories';
 import { useBudgetMonth } from '../ledger/useBudgetMonth';
+import { useCategories } from '../ledger/useCategories';
 import { useRecords, useSummaries } from '../records/useRecords';
 
 export function useBooks(ledger: Ledger): Books {

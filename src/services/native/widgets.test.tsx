@@ -1,8 +1,8 @@
 import { runInNewContext } from 'node:vm';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppRegistry, Platform } from 'react-native';
-import { sampleSnapshot } from '@/test/widgets/sampleSnapshot';
 import { iosWidgetRuntime } from '@/test/widgets/iosWidgetRuntime';
+import { sampleSnapshot } from '@/test/widgets/sampleSnapshot';
 
 // Each library's own JavaScript runs, over a stand-in for its native module.
 const mockIos = {};
