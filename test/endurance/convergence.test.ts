@@ -94,6 +94,7 @@ it(
       );
       await operate(phone, pick([household, phone.person.personal]));
       await sleep(faker.number.int(40));
+      if (done % 50 === 0) await Promise.all(phones.map((each) => each.drainStream()));
     }
 
     for (const phone of phones) {
@@ -127,9 +128,7 @@ it(
       }
     }
 
-    const edited = [...model.delivered.values()]
-      .filter(({ space }) => space === household.space)
-      .map(({ recordId }) => recordId);
+    const edited = model.logged.map(({ recordId }) => recordId);
     const activity = records(household.space, 'activity').ref.where('what.type', '==', 'entry');
     await eventually(async () => {
       await sleep(500);

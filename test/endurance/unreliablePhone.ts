@@ -26,8 +26,16 @@ export async function addUnreliablePhone(person: Person, model: Model, random: F
     lossRate: 0.08,
     stepsToLive: Infinity,
     restart,
+    drainStream,
   };
   let kill = () => undefined;
+
+  /** The emulator resends a listener's whole result at each change, faster than it can be read. */
+  async function drainStream() {
+    await Promise.allSettled([
+      device.remote.fetchDatedFrom({ space: person.space, collection: 'entries' }, '2199-01-01'),
+    ]);
+  }
 
   async function restart(connected = true) {
     kill();
@@ -61,8 +69,8 @@ export async function addUnreliablePhone(person: Person, model: Model, random: F
     };
     const remote: Remote = {
       ...device.remote,
-      // Thousands of operations pass in a minute here, so the cursor's overlap is cut to 15 s.
-      serverTime: async () => Date.now() + 45 * SECOND,
+      // Thousands of operations pass in a minute here, so the cursor's overlap is cut to 5 s.
+      serverTime: async () => Date.now() + 55 * SECOND,
       // Hundreds of reconnections to every other collection would only wear the emulator out.
       listen: (place, ...rest) =>
         FOLLOWED.includes(place.collection)
