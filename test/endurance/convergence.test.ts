@@ -12,6 +12,7 @@ import { Model } from './model';
 import { addUnreliablePhone } from './unreliablePhone';
 
 const OPERATIONS = Number(process.env.ENDURANCE_OPERATIONS ?? 300);
+const BETWEEN_CALMS = 200;
 const SEED = Number(process.env.ENDURANCE_SEED ?? 2027);
 
 const byId = (entries) =>
@@ -86,7 +87,16 @@ it(
       [4, (phone) => void (phone.stepsToLive = faker.number.int({ min: 1, max: 12 }))],
     ] as const;
 
-    for (let done = 0; done < OPERATIONS; done++) {
+    /** A spell of good signal, without which the backlog would outgrow the emulator. */
+    async function calm() {
+      for (const phone of phones) await Object.assign(phone, { lossy: false }).restart();
+      await eventually(() =>
+        expect(phones.map(({ sync }) => sync.store.getState().unsent)).toEqual([0, 0, 0]),
+      );
+      await Promise.all(phones.map((phone) => Object.assign(phone, { lossy: true }).drainStream()));
+    }
+
+    for (let done = 1; done <= OPERATIONS; done++) {
       const phone = pick(phones);
       if (phone.stepsToLive <= 0) await phone.restart(faker.datatype.boolean(0.7));
       const operate = weightedArrayElement(
@@ -94,18 +104,8 @@ it(
       );
       await operate(phone, pick([household, phone.person.personal]));
       await sleep(faker.number.int(40));
-      if (done % 50 === 0) await Promise.all(phones.map((each) => each.drainStream()));
+      if (done % BETWEEN_CALMS === 0 || done === OPERATIONS) await calm();
     }
-
-    for (const phone of phones) {
-      phone.lossRate = 0;
-      await phone.restart();
-    }
-    const patience = 3000 + OPERATIONS;
-    await eventually(
-      () => expect(phones.map(({ sync }) => sync.store.getState().unsent)).toEqual([0, 0, 0]),
-      patience,
-    );
 
     expect(accepted.size).toBeGreaterThan(OPERATIONS / 3);
     expect([...accepted].filter((editId) => !model.delivered.has(editId))).toEqual([]);

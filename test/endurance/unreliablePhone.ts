@@ -10,6 +10,7 @@ import { addDevice } from './device';
 import type { Model } from './model';
 
 const CLOCK_ERRORS = [-365 * DAY, -2 * HOUR, 2 * HOUR, 365 * DAY];
+const LOSS_RATE = 0.08;
 const FOLLOWED = ['households', 'entries'];
 const never = () => new Promise<never>(() => undefined);
 
@@ -23,7 +24,7 @@ export async function addUnreliablePhone(person: Person, model: Model, random: F
     person,
     sync: null as Sync,
     died: null as Promise<void>,
-    lossRate: 0.08,
+    lossy: true,
     stepsToLive: Infinity,
     restart,
     drainStream,
@@ -55,7 +56,7 @@ export async function addUnreliablePhone(person: Person, model: Model, random: F
       if (!alive) await never();
     }
     const lose = () => {
-      if (random.datatype.boolean(phone.lossRate)) throw new Refusal('offline');
+      if (phone.lossy && random.datatype.boolean(LOSS_RATE)) throw new Refusal('offline');
     };
 
     const storage: KeyValueStorage = {

@@ -7,18 +7,23 @@ import { readSums, trips } from '@/functions/src/trips/tripRecords';
 import { outcomeOf } from './support';
 
 export const change = (person, { id: tripId }, action: string, details = {}) =>
-  outcomeOf(server.call(person, changeTripCall, { tripId, change: { action, ...details } as never }));
+  outcomeOf(
+    server.call(person, changeTripCall, { tripId, change: { action, ...details } as never }),
+  );
 
 export const codeFor = async (person, { id: tripId }, placeId = null) =>
   (await server.call(person, createInviteCall, { kind: 'trip', tripId, placeId })).code;
 
-export const join = (person, code: string) => outcomeOf(server.call(person, redeemInviteCall, { code }));
+export const join = (person, code: string) =>
+  outcomeOf(server.call(person, redeemInviteCall, { code }));
 
 export const stored = ({ id }) => trips().get(id);
 
 export const tripIdsOf = async ({ id }) => (await readStanding(id)).tripIds;
 
 export async function netsOf(trip) {
-  const { balances } = await transact(async (transaction) => readSums(transaction, await stored(trip)));
+  const { balances } = await transact(async (transaction) =>
+    readSums(transaction, await stored(trip)),
+  );
   return balances.map(({ net }) => net);
 }
