@@ -29,7 +29,7 @@ const DAY = new RegExp(`^((19|20|21)[0-9]{2}-(${IN_EVERY_YEAR})|(${LEAP_YEAR})-0
 export const toLocalDate = (day: Day): Date =>
   new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, dayOfMonth(day), 12);
 
-export const fromLocalDate = (date: Date): Day => formatISO(date, { representation: 'date' });
+const fromLocalDate = (date: Date): Day => formatISO(date, { representation: 'date' });
 
 /** The day at an instant, on this device or in the given IANA time zone. */
 export const dayAt = (instant: number, timeZone?: string): Day =>
