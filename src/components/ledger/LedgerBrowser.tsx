@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { budgetMonthRange } from '@/domain/ledger/budgetMonth';
 import type { Ledger } from '@/domain/ledger/ledger';
 import type { Month } from '@/domain/values/day';
 import { GUTTER } from '@/src/constants/theme';
@@ -35,11 +36,17 @@ export function LedgerBrowser({ ledger, firstMonth }: { ledger: Ledger; firstMon
   const { month, range, name } = useBudgetMonth(ledger, chosenMonth);
   const searching = query.trim() !== '';
   const categoryId = categories.list.find(({ id }) => id === chosenCategoryId)?.id ?? null;
-  const { entries, loading, complete, prepareSearch } = useFilteredEntries(ledger, {
+  const { entries, loading, complete, prepare, prepareSearch } = useFilteredEntries(ledger, {
     range: searching ? null : range,
     categoryId,
     query,
   });
+
+  async function showMonth(next: Month) {
+    await prepare(budgetMonthRange(next, ledger));
+    setMonth(next);
+    setPickingMonth(false);
+  }
 
   function empty() {
     if (loading) return <Skeleton />;
@@ -101,7 +108,7 @@ export function LedgerBrowser({ ledger, firstMonth }: { ledger: Ledger; firstMon
         empty={empty()}
       />
       {pickingMonth && (
-        <MonthSheet value={month} onChange={setMonth} onClose={() => setPickingMonth(false)} />
+        <MonthSheet value={month} onChange={showMonth} onClose={() => setPickingMonth(false)} />
       )}
     </>
   );

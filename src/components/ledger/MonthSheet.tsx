@@ -32,10 +32,7 @@ export function MonthSheet({ value, onChange, onClose }: MonthSheetProps) {
               small
               grow
               style={styles.month}
-              onPress={() => {
-                onClose();
-                onChange(month);
-              }}
+              onPress={() => onChange(month)}
             />
           ))}
         </HStack>
