@@ -1,8 +1,11 @@
+import { EventEmitter } from 'node:events';
 import { Platform } from 'react-native';
 import { billing } from './billing';
 
 // expo-iap's own JavaScript runs, over a stand-in for its native module.
+const events = new EventEmitter();
 const mockNative = {
+  endConnection: jest.fn(async () => true),
   initConnection: jest.fn(async () => true),
   fetchProducts: jest.fn(),
   requestPurchase: jest.fn(),
@@ -10,7 +13,10 @@ const mockNative = {
   syncIOS: jest.fn(async () => true),
   finishTransaction: jest.fn(),
   acknowledgePurchaseAndroid: jest.fn(),
-  addListener: jest.fn(() => ({ remove: jest.fn() })),
+  addListener(name, listener) {
+    events.on(name, listener);
+    return { remove: () => events.off(name, listener) };
+  },
 };
 jest.mock('expo-iap/build/ExpoIapModule', () => ({
   __esModule: true,
@@ -110,11 +116,52 @@ it('asks for the Apple password only when restoring', async () => {
   expect(mockNative.syncIOS).toHaveBeenCalledTimes(ios ? 1 : 0);
 });
 
-it('reports a payment that goes through later', () => {
+it('restores what the phone holds when the store cannot refresh it', async () => {
+  const refresh = ios ? mockNative.syncIOS : mockNative.getAvailableItems;
+  const restore = (held) => {
+    refresh.mockRejectedValueOnce(Object.assign(new Error(), { code: 'ERR_UNEXPECTED' }));
+    mockNative.getAvailableItems.mockResolvedValue(held);
+    return billing.restore();
+  };
+  expect(await restore([purchase()])).toHaveLength(1);
+  await expect(restore([])).rejects.toThrow('storeUnreachable');
+});
+
+describe('when only the listeners answer', () => {
   const onPaid = jest.fn();
-  billing.watch(onPaid);
-  const [, announce] = mockNative.addListener.mock.lastCall;
-  announce(purchase({ id: '2', purchaseState: 'pending' }));
-  announce(purchase({ id: '3' }));
-  expect(onPaid.mock.calls).toMatchObject([[{ receipt: { plan: 'yearly' } }]]);
+  let transactions = 0;
+  const announce = (facts = {}) =>
+    events.emit('purchase-updated', purchase({ id: `new${transactions++}`, ...facts }));
+  const buy = (inStore) => {
+    mockNative.requestPurchase.mockImplementation(() => new Promise(() => inStore()));
+    return billing.purchase('yearly', 'buyer');
+  };
+  beforeEach(() => void billing.watch(onPaid));
+  afterEach(() => void events.removeAllListeners());
+
+  it('hands over the payment once, and another product’s to the watcher', async () => {
+    const paid = await buy(() => {
+      announce({ productId: 'twopurse.plus.lifetime' });
+      announce();
+    });
+    expect(paid.receipt.plan).toBe('yearly');
+    expect(onPaid.mock.calls).toMatchObject([[{ receipt: { plan: 'lifetime' } }]]);
+    expect(events.listenerCount('purchase-updated')).toBe(1);
+  });
+
+  it('reports a pending payment when it goes through', async () => {
+    expect(await buy(() => announce({ purchaseState: 'pending' }))).toBe('pending');
+    announce({ purchaseState: 'pending' });
+    announce();
+    expect(onPaid.mock.calls).toMatchObject([[{ receipt: { plan: 'yearly' } }]]);
+  });
+
+  it('hears of a cancellation, and connects afresh for the next try', async () => {
+    const cancel = () =>
+      events.emit('purchase-error', { code: 'user-cancelled', productId: YEARLY });
+    expect(await buy(cancel)).toBe('cancelled');
+    mockNative.endConnection.mockClear();
+    await buy(announce);
+    expect(mockNative.endConnection).toHaveBeenCalledTimes(1);
+  });
 });

@@ -1,10 +1,12 @@
 import {
   deepLinkToSubscriptions,
+  endConnection,
   ErrorCode,
   fetchProducts,
   finishTransaction,
   getAvailablePurchases,
   initConnection,
+  purchaseErrorListener,
   purchaseUpdatedListener,
   requestPurchase,
   restorePurchases,
@@ -87,7 +89,53 @@ async function pay(plan: Plan, buyerToken: string) {
 
 const held = async () => paidAmong(await getAvailablePurchases());
 
-let paying = false;
+/** The product that a `purchase` call is waiting for. */
+let awaited: string | undefined;
+let requestOpen = false;
+
+/**
+ * The outcome comes through the listeners, and on Android a phone whose clock is fast gets no other
+ * answer. iOS tells them of a transaction only once, so a repeated one comes from the request alone.
+ */
+async function outcomeOfPaying(plan: Plan, buyerToken: string): Promise<Purchase[]> {
+  const sku = productIdOf(plan);
+  const listeners: { remove(): void }[] = [];
+  [awaited, requestOpen] = [sku, true];
+  try {
+    return await new Promise((resolve, reject) => {
+      listeners.push(
+        purchaseUpdatedListener((purchase) => purchase.productId === sku && resolve([purchase])),
+        purchaseErrorListener((error) => error.productId === sku && reject(error)),
+      );
+      pay(plan, buyerToken)
+        .finally(() => (requestOpen = false))
+        .then((answer) => resolve([answer ?? []].flat()), reject);
+    });
+  } finally {
+    awaited = undefined;
+    listeners.forEach((listener) => listener.remove());
+  }
+}
+
+async function buy(plan: Plan, buyerToken: string) {
+  try {
+    return paidAmong(await outcomeOfPaying(plan, buyerToken))[0] ?? 'pending';
+  } catch (error) {
+    const code = codeOf(error);
+    if (code === ErrorCode.UserCancelled) return 'cancelled';
+    if (code === ErrorCode.DeferredPayment || code === ErrorCode.Pending) return 'pending';
+    throw error;
+  }
+}
+
+/** iOS gives no reason when it cannot refresh, and what the phone already holds is still good. */
+async function restore() {
+  const [refresh] = await Promise.allSettled([restorePurchases()]);
+  const purchases = await held();
+  if (refresh.status === 'rejected' && purchases.length === 0)
+    throw new Refusal('storeUnreachable');
+  return purchases;
+}
 
 export const billing: Billing = {
   store,
@@ -102,28 +150,19 @@ export const billing: Billing = {
       });
     }),
 
-  purchase: (plan, buyerToken) =>
-    connected(async () => {
-      paying = true;
-      try {
-        return paidAmong([(await pay(plan, buyerToken)) ?? []].flat())[0] ?? 'pending';
-      } catch (error) {
-        const code = codeOf(error);
-        if (code === ErrorCode.UserCancelled) return 'cancelled';
-        if (code === ErrorCode.DeferredPayment || code === ErrorCode.Pending) return 'pending';
-        throw error;
-      } finally {
-        paying = false;
-      }
-    }),
+  async purchase(plan, buyerToken) {
+    // A request that was never answered blocks the next one for as long as its connection lasts.
+    if (requestOpen) await Promise.allSettled([endConnection()]);
+    return connected(() => buy(plan, buyerToken));
+  },
 
   entitlement: () => connected(held),
 
-  restore: () => connected(() => restorePurchases().then(held)),
+  restore: () => connected(restore),
 
   watch(onPaid) {
     const subscription = purchaseUpdatedListener((purchase) => {
-      if (!paying) paidAmong([purchase]).forEach((paid) => onPaid(paid));
+      if (purchase.productId !== awaited) paidAmong([purchase]).forEach((paid) => onPaid(paid));
     });
     return () => subscription.remove();
   },
