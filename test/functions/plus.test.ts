@@ -154,6 +154,37 @@ describe('a purchase', () => {
     }
   });
 
+  it('ends for good once a new subscription takes over its time', async () => {
+    const [maya, sam] = [await addPerson('Maya'), await addPerson('Sam')];
+    const first = sale();
+    await first.paidBy(maya);
+    await first.notify();
+    const second = sale({ replacedId: first.purchase.id });
+    await second.paidBy(sam);
+    await second.claim(sam);
+    expect(await first.claim(maya)).toEqual({ active: false });
+    expect(await first.plusOf(maya, sam)).toEqual([false, true]);
+
+    await sale({ replacedId: second.purchase.id, paidUntil: START + DAY }).notify();
+    expect((await readStanding(sam.id)).plusUntil).toBe(START + DAY);
+  });
+
+  it('is acknowledged with no app open, once it is paid and has an account', async () => {
+    const maya = await addPerson('Maya');
+    const acknowledge = jest.fn().mockRejectedValueOnce(new Refusal('storeUnreachable'));
+    await sale({ acknowledge }).notify();
+    const { purchase, paidBy, notify, plusOf } = sale({ acknowledge, paidUntil: null });
+    await paidBy(maya);
+    await notify();
+    expect(acknowledge).not.toHaveBeenCalled();
+
+    purchase.paidUntil = 'forever';
+    await expect(notify()).rejects.toThrow('storeUnreachable');
+    expect(await plusOf(maya)).toEqual([true]);
+    await notify();
+    expect(acknowledge).toHaveBeenCalledTimes(2);
+  });
+
   it('leaves no trace of a deleted account, and can be restored to a new one', async () => {
     const [maya, again] = [await addPerson('Maya'), await addPerson('Maya')];
     const { paidBy, claim, notify } = sale({ paidUntil: 'forever' });

@@ -53,6 +53,50 @@ it.each([
   );
 });
 
+it.each([
+  [
+    'yearly',
+    'subscriptions',
+    subscription('ACTIVE'),
+    'ACKNOWLEDGEMENT_STATE_PENDING',
+    'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED',
+  ],
+  ['lifetime', 'products', { purchaseState: 0 }, 0, 1],
+])('can acknowledge a %s purchase that waits for it', async (plan, kind, paid, waiting, done) => {
+  answer({ ...paid, acknowledgementState: waiting });
+  const { acknowledge } = await verify(plan);
+  expect(mockRequest).toHaveBeenCalledTimes(1);
+  await acknowledge();
+  expect(mockRequest.mock.lastCall[0]).toMatchObject({
+    method: 'POST',
+    url: `${PURCHASES}/${kind}/twopurse.plus.${plan}/tokens/token:acknowledge`,
+  });
+  mockRequest.mockRejectedValue(Object.assign(new Error(), { status: 409 }));
+  await expect(acknowledge()).rejects.toThrow('storeUnreachable');
+
+  answer({ ...paid, acknowledgementState: done });
+  expect((await verify(plan)).acknowledge).toBeUndefined();
+});
+
+it('knows who subscribed again in the Play Store', async () => {
+  const { externalAccountIdentifiers, ...anonymous } = subscription('ACTIVE');
+  answer({
+    ...anonymous,
+    outOfAppPurchaseContext: { expiredExternalAccountIdentifiers: externalAccountIdentifiers },
+  });
+  expect((await verify('yearly')).buyerToken).toBe('buyer');
+});
+
+it.each([
+  ['ACTIVE', 'older'],
+  ['EXPIRED', 'older'],
+  ['PENDING', undefined],
+  ['PENDING_PURCHASE_CANCELED', undefined],
+])('says that a subscription that is %s has replaced %s', async (state, replacedId) => {
+  answer({ ...subscription(state), linkedPurchaseToken: 'older' });
+  expect((await verify('yearly')).replacedId).toBe(replacedId);
+});
+
 it('refuses a subscription to something else', async () => {
   answer(subscription('ACTIVE', 'newsletter'));
   await expect(verify('yearly')).rejects.toThrow('purchaseInvalid');

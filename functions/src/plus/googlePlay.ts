@@ -8,16 +8,22 @@ import type { Store, StorePurchase } from './stores';
 
 const API = 'https://androidpublisher.googleapis.com/androidpublisher/v3/applications';
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
+const TIMEOUT = 15 * SECOND;
 
 const PURCHASED = 0;
+const UNACKNOWLEDGED = 0;
 const ONE_TIME_PRODUCT = 2;
+const states = (...names: string[]) => names.map((name) => `SUBSCRIPTION_STATE_${name}`);
 /** A cancelled subscription runs to the end of what was paid for. */
-const PAID_STATES = ['ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED'].map(
-  (state) => `SUBSCRIPTION_STATE_${state}`,
-);
+const PAID_STATES = states('ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED');
+const UNSTARTED_STATES = states('PENDING', 'PENDING_PURCHASE_CANCELED');
+
+const buyerSchema = z.object({ obfuscatedExternalAccountId: z.string().optional() });
 
 const subscriptionSchema = z.object({
   subscriptionState: z.string(),
+  acknowledgementState: z.string().optional(),
+  linkedPurchaseToken: z.string().optional(),
   lineItems: z.array(
     z.object({
       productId: z.string(),
@@ -25,15 +31,17 @@ const subscriptionSchema = z.object({
       latestSuccessfulOrderId: z.string().optional(),
     }),
   ),
-  externalAccountIdentifiers: z
-    .object({ obfuscatedExternalAccountId: z.string().optional() })
+  externalAccountIdentifiers: buyerSchema.optional(),
+  /** Someone who subscribes again in the Play Store is known only by what they had before. */
+  outOfAppPurchaseContext: z
+    .object({ expiredExternalAccountIdentifiers: buyerSchema.optional() })
     .optional(),
 });
 
-const productSchema = z.object({
+const productSchema = buyerSchema.extend({
   purchaseState: z.int(),
+  acknowledgementState: z.int().optional(),
   orderId: z.string().optional(),
-  obfuscatedExternalAccountId: z.string().optional(),
 });
 
 const aboutToken = z.object({ purchaseToken: z.string() });
@@ -54,30 +62,46 @@ export function googlePlay(packageName: string): Store | null {
   if (!packageName) return null;
   const auth = new GoogleAuth({ scopes: SCOPE });
 
-  async function read(kind: string, token: string) {
-    const url = `${API}/${packageName}/purchases/${kind}/tokens/${encodeURIComponent(token)}`;
-    return (await auth.request<unknown>({ url, timeout: 15 * SECOND })).data;
-  }
+  const urlOf = (kind: string, token: string) =>
+    `${API}/${packageName}/purchases/${kind}/tokens/${encodeURIComponent(token)}`;
+  const read = async (kind: string, token: string) =>
+    (await auth.request<unknown>({ url: urlOf(kind, token), timeout: TIMEOUT })).data;
+
+  /** Google refunds a purchase that nobody acknowledges within three days. */
+  const acknowledging = (kind: string, token: string) => () => {
+    const url = `${urlOf(kind, token)}:acknowledge`;
+    return auth.request({ url, method: 'POST', data: {}, timeout: TIMEOUT }).catch(refuse);
+  };
 
   async function subscription(token: string): Promise<StorePurchase> {
     const answer = subscriptionSchema.parse(await read('subscriptionsv2', token));
     const item = answer.lineItems.find(({ productId }) => planOf(productId));
     if (!item) throw new Refusal('purchaseInvalid');
+    const { subscriptionState: state, outOfAppPurchaseContext: before } = answer;
+    const waiting = answer.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
     return {
       id: token,
       orderId: item.latestSuccessfulOrderId ?? null,
-      paidUntil: PAID_STATES.includes(answer.subscriptionState) ? (item.expiryTime ?? null) : null,
-      buyerToken: answer.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? null,
+      paidUntil: PAID_STATES.includes(state) ? (item.expiryTime ?? null) : null,
+      buyerToken:
+        answer.externalAccountIdentifiers?.obfuscatedExternalAccountId ??
+        before?.expiredExternalAccountIdentifiers?.obfuscatedExternalAccountId ??
+        null,
+      replacedId: UNSTARTED_STATES.includes(state) ? undefined : answer.linkedPurchaseToken,
+      acknowledge: waiting ? acknowledging(`subscriptions/${item.productId}`, token) : undefined,
     };
   }
 
   async function lifetime(token: string): Promise<StorePurchase> {
-    const answer = productSchema.parse(await read(`products/${productIdOf('lifetime')}`, token));
+    const kind = `products/${productIdOf('lifetime')}`;
+    const answer = productSchema.parse(await read(kind, token));
+    const waiting = answer.acknowledgementState === UNACKNOWLEDGED;
     return {
       id: token,
       orderId: answer.orderId ?? null,
       paidUntil: answer.purchaseState === PURCHASED ? 'forever' : null,
       buyerToken: answer.obfuscatedExternalAccountId ?? null,
+      acknowledge: waiting ? acknowledging(kind, token) : undefined,
     };
   }
 

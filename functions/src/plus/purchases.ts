@@ -36,6 +36,29 @@ function withRefunds(record: PurchaseRecord, refundedOrderId: string | undefined
   };
 }
 
+/** A store can go on calling a replaced subscription paid, so no later answer may revive it. */
+const asReplaced = (record: PurchaseRecord | undefined): PurchaseRecord => ({
+  userId: null,
+  orderId: null,
+  refundedOrderIds: [],
+  ...record,
+  paidUntil: null,
+  askedAt: Number.MAX_SAFE_INTEGER,
+});
+
+/** What each of an account's purchases is paid until, once `changed` is written. */
+async function paidBy(
+  transaction: Transaction,
+  userId: string,
+  changed: Map<string, PurchaseRecord>,
+) {
+  const { docs } = await purchasesOf(transaction, userId);
+  const unchanged = docs.filter(({ id }) => !changed.has(id)).map((other) => other.data());
+  return [...unchanged, ...changed.values()]
+    .filter((record) => record.userId === userId)
+    .map(({ paidUntil }) => paidUntil);
+}
+
 /**
  * Files a store's answer and updates everyone whose Plus rests on it. A purchase belongs to the
  * account that last paid for it or, when that is unknown or deleted, to the first that claims it.
@@ -44,14 +67,20 @@ export const recordPurchase = ({ store, purchase, askedAt }: StoreAnswer, claima
   transact(async (transaction) => {
     // Refuses an account that was deleted while the store was being asked.
     if (claimantId) await readStanding(claimantId, transaction);
-    const id = `${store}_${createHash('sha256').update(purchase.id).digest('hex')}`;
-    const stored = (await transaction.get(purchases().doc(id))).data();
+    const find = (storeId: string) =>
+      transaction.get(
+        purchases().doc(`${store}_${createHash('sha256').update(storeId).digest('hex')}`),
+      );
+    const filed = await find(purchase.id);
+    const replaced = purchase.replacedId ? await find(purchase.replacedId) : undefined;
+    const [stored, earlier] = [filed.data(), replaced?.data()];
+
     const stale = stored && stored.askedAt > askedAt;
     const latest = stale ? stored : { ...purchase, askedAt };
     const buyerId = stale ? undefined : await findBuyer(transaction, purchase.buyerToken);
     const record = withRefunds(
       {
-        userId: buyerId ?? stored?.userId ?? claimantId ?? null,
+        userId: buyerId ?? stored?.userId ?? earlier?.userId ?? claimantId ?? null,
         orderId: latest.orderId,
         paidUntil: latest.paidUntil,
         askedAt: latest.askedAt,
@@ -59,18 +88,15 @@ export const recordPurchase = ({ store, purchase, askedAt }: StoreAnswer, claima
       },
       purchase.refundedOrderId,
     );
+    const changed = new Map([[filed.id, record]]);
+    if (replaced) changed.set(replaced.id, asReplaced(earlier));
 
     const paidByUser = new Map<string, PaidUntil[]>();
-    for (const userId of new Set([record.userId, stored?.userId])) {
-      if (!userId) continue;
-      const { docs } = await purchasesOf(transaction, userId);
-      const paid = docs.filter((other) => other.id !== id).map((other) => other.data().paidUntil);
-      if (userId === record.userId) paid.push(record.paidUntil);
-      paidByUser.set(userId, paid);
-    }
+    for (const userId of new Set([record.userId, stored?.userId, earlier?.userId]))
+      if (userId) paidByUser.set(userId, await paidBy(transaction, userId, changed));
 
     await applyPurchases(transaction, paidByUser, askedAt);
-    transaction.set(purchases().doc(id), record);
+    changed.forEach((each, id) => transaction.set(purchases().doc(id), each));
     return record;
   });
 

@@ -1,10 +1,13 @@
-import { error as logError } from 'firebase-functions/logger';
+import { error as logError, warn } from 'firebase-functions/logger';
 import { Refusal } from '@/domain/server/refusal';
 
-/** Only a store's clear "no" is final. Anything else may be our own settings, so it is logged. */
+/** Only a store's clear "no" is final. Both are logged, since a wrong setting can cause either. */
 export const refuseFailure = (isRejection: (error: unknown) => boolean) => (error: unknown) => {
   if (error instanceof Refusal) throw error;
-  if (isRejection(error)) throw new Refusal('purchaseInvalid');
+  if (isRejection(error)) {
+    warn('A purchase was rejected', error);
+    throw new Refusal('purchaseInvalid');
+  }
   logError('A store could not be asked about a purchase', error);
   throw new Refusal('storeUnreachable');
 };

@@ -10,7 +10,10 @@ import { openStore, type Stores } from './stores';
 async function hear(stores: Stores, store: StoreName, notification: unknown, askedAt: number) {
   try {
     const purchase = await openStore(stores, store).follow(notification);
-    if (purchase) await recordPurchase({ store, purchase, askedAt });
+    if (!purchase) return 'heard';
+    const { userId, paidUntil } = await recordPurchase({ store, purchase, askedAt });
+    // The phone does this too, but it may stay closed after a slow payment goes through.
+    if (userId && paidUntil) await purchase.acknowledge?.();
     return 'heard';
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;

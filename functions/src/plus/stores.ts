@@ -16,6 +16,10 @@ export interface StorePurchase {
   buyerToken: string | null;
   /** A refund that the store announces once, and leaves out of later answers. */
   refundedOrderId?: string;
+  /** An earlier subscription whose paid time this one took over. */
+  replacedId?: string;
+  /** Present while the store waits to hear that the purchase reached an account. */
+  acknowledge?(): Promise<unknown>;
 }
 
 /** Both methods ask the store itself, and refuse with `purchaseInvalid` or `storeUnreachable`. */
