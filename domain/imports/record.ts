@@ -30,3 +30,6 @@ export type Import = Stored<z.infer<typeof importSchema>>;
 /** The id of an import's entry. Padded, so that ids sort in the file's order. */
 export const rowIdOf = (importId: string, index: number): string =>
   `${importId}_${String(index).padStart(5, '0')}`;
+
+export const isTakenBack = ({ status }: Import): boolean =>
+  status === 'undoing' || status === 'undone';

@@ -14,7 +14,7 @@ import { COLLECTION_NAMES, collectionNamed } from '@/domain/records/collections'
 import { isLive, versionOf } from '@/domain/records/envelope';
 import { ROOT } from '@/domain/records/space';
 import { monthOf } from '@/domain/values/day';
-import { DAY, MINUTE } from '@/domain/values/duration';
+import { DAY } from '@/domain/values/duration';
 import { groupBy } from '@/domain/values/lists';
 import { sumOf } from '@/domain/values/money';
 import { followName } from '@/functions/src/account/followName';
@@ -30,21 +30,13 @@ import {
   tryEveryFeature,
 } from '../account/everyFeature';
 import { allDocuments, placesOf, wholeServer } from '../account/scan';
-import { outcomeOf, times } from './support';
+import { finishDeletions, hurriedServer, outcomeOf, times } from './support';
 
 async function deleteAccount(person, on = server) {
   let calls = 1;
   while (!(await on.call(person, deleteAccountCall, null)).finished) calls++;
   return calls;
 }
-
-/** Its time runs out after every single step. */
-function hurriedServer() {
-  let now = Date.now();
-  return createServer({ now: () => (now += MINUTE) });
-}
-
-const finishDeletions = (on = server) => on.functions.finishDeletions.run({} as any);
 
 async function balancesOf({ theo, household: { space } }) {
   const live = async (name) => ((await records(space, name).list()) as any[]).filter(isLive);

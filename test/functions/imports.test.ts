@@ -4,15 +4,15 @@ import { openImport } from '@/dev/seed/imports';
 import { addCouple, addPerson } from '@/dev/seed/people';
 import { grantPlus } from '@/dev/seed/plus';
 import { addEntries, addRecords, changeRecord } from '@/dev/seed/records';
-import { createServer, server, serverAt } from '@/dev/seed/server';
+import { server, serverAt } from '@/dev/seed/server';
 import { settleCall, undoSettlementCall } from '@/domain/household/calls';
 import { manageImportCall } from '@/domain/imports/calls';
 import { rowIdOf } from '@/domain/imports/record';
 import { isLive } from '@/domain/records/envelope';
 import { ROOT } from '@/domain/records/space';
-import { DAY, MINUTE } from '@/domain/values/duration';
+import { DAY } from '@/domain/values/duration';
 import { records } from '@/functions/src/platform/records';
-import { outcomeOf, times } from './support';
+import { finishDeletions, hurriedServer, outcomeOf, times } from './support';
 
 const payment = { month: '2025-03', from: 'b', amount: 1000 } as const;
 
@@ -134,13 +134,24 @@ describe('undoing', () => {
     const { maya } = await addPlusCouple();
     const importId = await openImport(maya, maya.personal, { count: 501 });
     await addRows(maya, maya.personal, importId, 501);
-    let now = Date.now();
-    const slow = createServer({ now: () => (now += MINUTE) });
 
-    expect(await ask('undo', maya, importId, slow)).toBe(false);
+    expect(await ask('undo', maya, importId, hurriedServer())).toBe(false);
     expect(await statusOf(maya, importId)).toBe('undoing');
-    expect(await ask('undo', maya, importId, slow)).toBe(true);
+    expect(await ask('undo', maya, importId)).toBe(true);
     expect(await liveIds(maya, 'entries')).toEqual([]);
+  });
+
+  it('finishes by itself once begun, though the two unlink, and has their phones look again', async () => {
+    const { maya, household } = await addPlusCouple();
+    const importId = await openImport(maya, household, { count: 501 });
+    await addRows(maya, household, importId, 501);
+    await ask('undo', maya, importId, hurriedServer());
+    const ended = await changeRecord(ROOT, 'households', household.id, { status: 'ended' });
+
+    await finishDeletions();
+    expect(await statusOf(maya, importId)).toBe('undone');
+    expect(await liveIds(household, 'entries')).toEqual([]);
+    expect((await records(ROOT, 'households').get(household.id)).revision).toBe(ended.revision + 1);
   });
 
   it('changes nothing in a household that has ended', async () => {

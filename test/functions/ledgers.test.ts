@@ -3,13 +3,12 @@ import { devServices } from '@/dev/functions/services';
 import { addBudgets, addSubLedger } from '@/dev/seed/budgets';
 import { addPerson, ledgerSetup } from '@/dev/seed/people';
 import { addEntries, addRecords, changeRecord } from '@/dev/seed/records';
-import { createServer, server } from '@/dev/seed/server';
+import { server } from '@/dev/seed/server';
 import { manageLedgerCall } from '@/domain/ledger/calls';
 import { fieldsOf, isLive, ONLY } from '@/domain/records/envelope';
-import { MINUTE } from '@/domain/values/duration';
 import { checkBudgets } from '@/functions/src/budgets/checkBudgets';
 import { records } from '@/functions/src/platform/records';
-import { outcomeOf, outcomesOf, times } from './support';
+import { finishDeletions, hurriedServer, outcomeOf, outcomesOf, times } from './support';
 
 const CONTENTS = ['entries', 'budgets', 'recurringRules', 'templates', 'notices', 'categories'];
 
@@ -97,12 +96,10 @@ describe('deleting', () => {
     const studio = await addSubLedger(maya, 'Studio');
     await Promise.all([fill(maya, studio, 520), fill(maya, maya.personal)]);
 
-    let now = Date.now();
-    const slow = createServer({ now: () => (now += MINUTE) });
-    const step = () => slow.call(maya, manageLedgerCall, { action: 'delete', ledgerId: studio.id });
-    expect(await step()).toEqual({ done: false });
+    const step = (on) => on.call(maya, manageLedgerCall, { action: 'delete', ledgerId: studio.id });
+    expect(await step(hurriedServer())).toEqual({ done: false });
     expect(await records(maya.space, 'ledgers').get(studio.id)).toMatchObject({ archived: true });
-    expect([await step(), await step()]).toEqual([{ done: true }, { done: true }]);
+    expect([await step(server), await step(server)]).toEqual([{ done: true }, { done: true }]);
 
     expect(await countsIn(studio)).toEqual([0, 0, 0, 0, 0, 0]);
     expect(await countsIn(maya.personal)).toEqual([1, 1, 1, 1, 1, 9]);
@@ -111,6 +108,18 @@ describe('deleting', () => {
     );
     const tombstones = all.flat().filter((record) => !isLive(record));
     expect(tombstones.map(fieldsOf)).toEqual(times(520 + 4 + 5 + 1, () => ({})));
+  });
+
+  it('finishes by itself when the phone stops asking, and restores no half of a ledger', async () => {
+    const maya = await addPerson('Maya');
+    const studio = await addSubLedger(maya, 'Studio');
+    await fill(maya, studio, 501);
+    await hurriedServer().call(maya, manageLedgerCall, { action: 'delete', ledgerId: studio.id });
+
+    const restored = await manage(maya, 'restore', studio);
+    await finishDeletions();
+    expect([restored, await countsIn(studio)]).toEqual(['notFound', [0, 0, 0, 0, 0, 0]]);
+    expect(await live(maya, 'ledgers')).toMatchObject([{ id: 'personal' }]);
   });
 
   it('empties the personal ledger, and keeps it and its categories', async () => {

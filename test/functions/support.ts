@@ -1,3 +1,14 @@
+import { createServer, server } from '@/dev/seed/server';
+import { MINUTE } from '@/domain/values/duration';
+
+/** Its time runs out after every single step. */
+export function hurriedServer() {
+  let now = Date.now();
+  return createServer({ now: () => (now += MINUTE) });
+}
+
+export const finishDeletions = (on = server) => on.functions.finishDeletions.run({} as any);
+
 /** 'ok', or the reason a call was refused. Any other failure fails the test. */
 export const outcomeOf = (call: Promise<unknown>): Promise<string> =>
   call.then(

@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { getFirestore } from 'firebase-admin/firestore';
 import { addPerson } from '@/dev/seed/people';
 import { grantPlus } from '@/dev/seed/plus';
+import { server } from '@/dev/seed/server';
 import { addTrip } from '@/dev/seed/trips';
+import { deleteAccountCall } from '@/domain/account/calls';
 import { mirroredIn } from '@/domain/records/collections';
 import { records } from '@/functions/src/platform/records';
 import { eraseFromTrip, renameOnTrips, tripIdsNaming } from '@/functions/src/trips/accountChanges';
+import { finishDeletions } from './support';
 import { change, netsOf, stored, tripIdsOf } from './tripSupport';
 
 const create = (person, id = randomUUID(), guests = []) =>
@@ -124,6 +128,21 @@ it('deletes a trip only for its last member', async () => {
     [],
     [],
   ]);
+});
+
+it.each([
+  ['the hourly job', () => finishDeletions()],
+  ['deleting the account', (ana) => server.call(ana, deleteAccountCall, null)],
+])('has %s finish a deletion that was cut off, whose id nobody can take', async (_, finish) => {
+  const { ana, ben, trip } = await addFriends();
+  await change(ben, trip, 'leave');
+  await trip.spend([{ amount: '10', payer: 'Ana', among: ['Cleo'] }]);
+  jest.spyOn(getFirestore(), 'recursiveDelete').mockRejectedValueOnce(new Error('cut off'));
+  await expect(change(ana, trip, 'delete')).rejects.toThrow('cut off');
+
+  const takenOver = await create(ben, trip.id);
+  await finish(ana);
+  expect([takenOver, await contentsOf(trip)]).toEqual(['notAllowed', []]);
 });
 
 describe('a change of account', () => {

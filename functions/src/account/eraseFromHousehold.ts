@@ -12,8 +12,9 @@ import { fromSnapshot, isLive } from '@/domain/records/envelope';
 import { householdSpace, ROOT, userSpace } from '@/domain/records/space';
 import type { Deed } from '../activity/logEvent';
 import { records, transact } from '../platform/records';
+import type { Steps } from '../platform/steps';
+import { deleteAll, deleteBelow, sweep } from '../platform/sweep';
 import { undoNamings } from './categoryNames';
-import { deleteAll, deleteBelow, sweep, type Steps } from './sweep';
 
 type Blanking = {
   [Name in CollectionName]?: (record: RecordOf<Name>) => Partial<FieldsOf<Name>> | null;

@@ -2,7 +2,8 @@ import { accountExistsCall } from '@/domain/account/calls';
 import { openCallable } from '../platform/callable';
 import type { SignInContext } from '../signIn/codes';
 import { findUser } from '../signIn/users';
-import { deleteAccount, finishDeletions } from './deleteAccount';
+import { deleteAccount } from './deleteAccount';
+import { finishDeletions } from './finishDeletions';
 import { serverHoldings } from './serverHoldings';
 import { setUpAccount } from './setUpAccount';
 

@@ -1,4 +1,4 @@
-import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import { manageGoalCall } from '@/domain/goals/calls';
 import { isLive } from '@/domain/records/envelope';
 import { householdSpace, userSpace, type Space } from '@/domain/records/space';
@@ -46,6 +46,12 @@ async function changeGoal(
     await claimGoalPlace(transaction, by);
     goals.create(transaction, input.goalId, { ...input.details, status: 'active' }, by);
   } else if (goal && input.action === 'delete') {
+    const contributions = records(space, 'contributions');
+    const given = await contributions.list(
+      (all) => all.where('goalId', '==', goal.id),
+      transaction,
+    );
+    for (const contribution of given) contributions.remove(transaction, contribution, by.now);
     if (isLive(goal)) goals.remove(transaction, goal, by.now);
   } else {
     if (!goal || !isLive(goal)) throw new Refusal('notFound');
@@ -56,21 +62,10 @@ async function changeGoal(
   }
 }
 
-/** Rules take no new contribution once the goal is gone, so none can slip in behind this. */
-async function removeContributions(space: Space, goalId: string, now: number) {
-  const contributions = records(space, 'contributions');
-  const batch = getFirestore().batch();
-  for (const contribution of await contributions.list((all) => all.where('goalId', '==', goalId))) {
-    contributions.remove(batch, contribution, now);
-  }
-  await batch.commit();
-}
-
 export const manageGoal = (clock: Clock) =>
   callable(manageGoalCall, async (input, ownerId) => {
     const space = input.householdId ? householdSpace(input.householdId) : userSpace(ownerId);
     const now = clock.now();
     await transact((transaction) => changeGoal(transaction, space, input, { ownerId, now }));
-    if (input.action === 'delete') await removeContributions(space, input.goalId, now);
     return null;
   });

@@ -1,6 +1,7 @@
 import { manageImportCall } from '@/domain/imports/calls';
 import type { BudgetServices } from '../budgets/checkBudgets';
 import { callable } from '../platform/callable';
+import { takeSteps } from '../platform/steps';
 import { closeImport } from './closeImport';
 import { openImport } from './openImport';
 import { undoImport } from './undoImport';
@@ -16,7 +17,9 @@ export const importFunctions = (services: BudgetServices) => ({
       case 'close':
         return { done: await closeImport(services, userId, input.importId) };
       case 'undo':
-        return { done: await undoImport(services, userId, input.importId) };
+        return {
+          done: await takeSteps(undoImport(userId, input.importId, services.now()), services),
+        };
     }
   }),
 });

@@ -1,22 +1,21 @@
-import type { Import } from '@/domain/imports/record';
+import type { Query } from 'firebase-admin/firestore';
+import { isTakenBack } from '@/domain/imports/record';
 import { fieldsOf, isLive } from '@/domain/records/envelope';
-import { SECOND } from '@/domain/values/duration';
-import { logEvent, type Deed } from '../activity/logEvent';
-import type { Clock } from '../platform/clock';
+import { ROOT } from '@/domain/records/space';
+import { logEvent } from '../activity/logEvent';
 import { records, transact } from '../platform/records';
+import { removalRef, type Removal } from '../platform/removals';
+import type { Steps } from '../platform/steps';
+import { leaveTombstones } from '../platform/sweep';
 import { importsOf, readImport, requireOpenLedger, spaceOf } from './importRecords';
 
-const ROWS_A_PAGE = 500;
-const TIME_A_CALL = 20 * SECOND;
-
 /** Shuts out further rows, takes the settlements back and logs the event, all of it once. */
-const beginUndoing = (importId: string, deed: Deed) =>
+const beginUndoing = (removal: Removal, now: number) =>
   transact(async (transaction) => {
-    const { userId, now } = deed;
-    const stored = await readImport(userId, importId, transaction);
-    if (stored.status === 'undone') return stored;
+    const { id, userId } = removal;
+    const stored = await readImport(userId, id, transaction);
+    if (isTakenBack(stored)) return;
     const household = await requireOpenLedger(userId, stored, transaction);
-    if (stored.status === 'undoing') return stored;
 
     if (household) {
       const settlements = records(spaceOf(stored), 'settlements');
@@ -26,39 +25,51 @@ const beginUndoing = (importId: string, deed: Deed) =>
           settlements.remove(transaction, settlement, now, fieldsOf(settlement));
       }
       const count = stored.count || own.size;
-      logEvent(transaction, household, deed, { type: 'import', action: 'undone', count });
+      logEvent(
+        transaction,
+        household,
+        { userId, now },
+        { type: 'import', action: 'undone', count },
+      );
     }
-    return importsOf(userId).update(transaction, stored, { status: 'undoing' }, now);
+    importsOf(userId).update(transaction, stored, { status: 'undoing' }, now);
+    transaction.set(removalRef(removal), removal);
   });
 
-/** Resolves to true for the last page. Tombstones with no content are not logged one by one. */
-const removePage = ({ id, ownerId }: Import, now: number) =>
+const endUndoing = (removal: Removal, now: number) =>
   transact(async (transaction) => {
-    const stored = await readImport(ownerId, id, transaction);
-    const entries = records(spaceOf(stored), 'entries');
-    const rows = await entries.list(
-      (all) =>
-        all
-          .where('importId', '==', id)
-          // A partner can read an import's id off its rows, and open one of their own with it.
-          .where('ownerId', '==', ownerId)
-          .where('deletedAt', '==', null)
-          .limit(ROWS_A_PAGE),
-      transaction,
-    );
-    for (const row of rows) entries.remove(transaction, row, now);
-    if (rows.length === ROWS_A_PAGE) return false;
-    importsOf(ownerId).update(transaction, stored, { status: 'undone' }, now);
-    return true;
+    const [imports, households] = [importsOf(removal.userId), records(ROOT, 'households')];
+    const stored = await imports.get(removal.id, transaction);
+    if (stored?.status === 'undoing') {
+      const household = stored.shared && (await households.get(stored.ledgerId, transaction));
+      // Phones read an ended household again only when its own document changes.
+      if (household && household.status === 'ended')
+        households.update(transaction, household, {}, now);
+      imports.update(transaction, stored, { status: 'undone' }, now);
+    }
+    transaction.delete(removalRef(removal));
   });
 
-/** Resolves to false when there is more to do. */
-export async function undoImport(clock: Clock, userId: string, importId: string) {
-  const now = clock.now();
-  const undoing = await beginUndoing(importId, { userId, now });
-  if (undoing.status === 'undone') return true;
-  while (!(await removePage(undoing, now))) {
-    if (clock.now() - now > TIME_A_CALL) return false;
-  }
-  return true;
+/**
+ * Goes on even if the ledger has closed since, because half an import would leave a wrong balance.
+ * Tombstones with no content are not logged one by one.
+ */
+export async function* removeRows(removal: Removal, now: number): Steps {
+  const { id, userId } = removal;
+  const rows = (all: Query) =>
+    all
+      .where('importId', '==', id)
+      // A partner can read an import's id off its rows, and open one of their own with it.
+      .where('ownerId', '==', userId)
+      .where('deletedAt', '==', null);
+
+  const stored = await importsOf(userId).get(id);
+  if (stored?.status === 'undoing') yield* leaveTombstones(spaceOf(stored), 'entries', rows, now);
+  await endUndoing(removal, now);
+}
+
+export async function* undoImport(userId: string, id: string, now: number): Steps {
+  const removal: Removal = { kind: 'import', id, userId };
+  await beginUndoing(removal, now);
+  yield* removeRows(removal, now);
 }

@@ -2,10 +2,8 @@ import { userSpace } from '@/domain/records/space';
 import { Refusal } from '@/domain/server/refusal';
 import { readProfile } from '../account/standing';
 import { records, transact, type Authorship } from '../platform/records';
-import { ledgerContents, readContents } from './contents';
+import { inLedger, ledgerContents } from './contents';
 import { ledgersOf, readLedger } from './subLedgers';
-
-const MOST_BUDGETS = 10_000;
 
 /** Only for a ledger with nothing in it. Its budgets, being sums of the old currency, are lifted. */
 export const changeCurrency = (ledgerId: string, currency: string, by: Authorship) =>
@@ -13,21 +11,19 @@ export const changeCurrency = (ledgerId: string, currency: string, by: Authorshi
     const ledger = await readLedger(by.ownerId, ledgerId, transaction);
     if (ledger.currency === currency) return;
 
+    const space = userSpace(by.ownerId);
     for (const collection of ledgerContents('amount')) {
-      const { count } = await readContents(transaction, { collection, ledgerId, most: 1 }, by);
-      if (count > 0) throw new Refusal('ledgerInUse');
+      const any = inLedger(ledgerId)(records(space, collection).ref).limit(1);
+      if (!(await transaction.get(any)).empty) throw new Refusal('ledgerInUse');
     }
     const profile = await readProfile(by.ownerId, transaction);
-    const budgets = await readContents(
-      transaction,
-      { collection: 'budgets', ledgerId, most: MOST_BUDGETS },
-      by,
-    );
+    const budgets = records(space, 'budgets');
 
-    budgets.remove();
+    for (const budget of await budgets.list(inLedger(ledgerId), transaction)) {
+      budgets.remove(transaction, budget, by.now);
+    }
     ledgersOf(by.ownerId).update(transaction, ledger, { currency }, by.now);
     if (ledger.kind === 'personal') {
-      const profiles = records(userSpace(by.ownerId), 'profile');
-      profiles.update(transaction, profile, { homeCurrency: currency }, by.now);
+      records(space, 'profile').update(transaction, profile, { homeCurrency: currency }, by.now);
     }
   });

@@ -5,6 +5,7 @@ import { userSpace } from '@/domain/records/space';
 import { Refusal } from '@/domain/server/refusal';
 import { readStanding } from '../account/standing';
 import { records, transact, type Authorship } from '../platform/records';
+import { removalRef } from '../platform/removals';
 import { claimPlace } from '../plus/limits';
 import { createPrivateLedger } from './newLedger';
 
@@ -41,6 +42,8 @@ export const setArchived = (ledgerId: string, archived: boolean, by: Authorship)
     const ledger = await readLedger(by.ownerId, ledgerId, transaction);
     if (ledger.kind !== 'sub') throw new Refusal('notAllowed');
     if (ledger.archived === archived) return;
+    const removal = removalRef({ kind: 'ledger', id: ledgerId, userId: by.ownerId });
+    if ((await transaction.get(removal)).exists) throw new Refusal('notFound');
     if (!archived) await claimSubLedger(transaction, by);
     ledgersOf(by.ownerId).update(transaction, ledger, { archived }, by.now);
   });

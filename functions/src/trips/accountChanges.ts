@@ -5,8 +5,10 @@ import { afterDeparture, withPlaceChanged } from '@/domain/trips/roster';
 import { placeOfUser, rosterFields, type TripFields } from '@/domain/trips/trip';
 import { chunk } from '@/domain/values/lists';
 import { records, transact } from '../platform/records';
+import type { Removal } from '../platform/removals';
+import { beginRemovingTrip, removeTripContents } from './deleteTrip';
 import { unlistTrip } from './lifecycle';
-import { deleteTripContents, readSums, trips } from './tripRecords';
+import { readSums, trips } from './tripRecords';
 
 const BATCH_SIZE = 400;
 
@@ -62,6 +64,7 @@ function withoutTraceOf(userId: string, trip: TripFields) {
  * no name, and the trip goes with its last member. Safe to run again.
  */
 export async function eraseFromTrip(tripId: string, userId: string, now: number) {
+  const removal: Removal = { kind: 'trip', id: tripId, userId };
   await disownRecords(tripId, userId, now);
   const survives = await transact(async (transaction) => {
     const trip = await trips().get(tripId, transaction);
@@ -73,9 +76,9 @@ export async function eraseFromTrip(tripId: string, userId: string, now: number)
 
     if (standing) unlistTrip(transaction, standing, tripId, now);
     if (changes.memberIds.length > 0) trips().update(transaction, trip, changes, now);
-    else transaction.delete(trips().ref.doc(tripId));
+    else beginRemovingTrip(transaction, removal);
     return changes.memberIds.length > 0;
   });
   // Their phone could still write until they were taken off the trip.
-  await (survives ? disownRecords(tripId, userId, now) : deleteTripContents(tripId));
+  await (survives ? disownRecords(tripId, userId, now) : removeTripContents(removal));
 }

@@ -18,7 +18,8 @@ import { readStanding } from '../account/standing';
 import { callable } from '../platform/callable';
 import type { Clock } from '../platform/clock';
 import { transact } from '../platform/records';
-import { claimActiveTrip, createTrip, deleteTrip, unlistTrip, type TripRequest } from './lifecycle';
+import { deleteTrip } from './deleteTrip';
+import { claimActiveTrip, createTrip, unlistTrip, type TripRequest } from './lifecycle';
 import { readOwnTrip, readSums, requireActive, trips } from './tripRecords';
 
 type Edit = Exclude<TripChange, { action: 'create' | 'delete' }>;

@@ -7,8 +7,9 @@ import { firstPlaces } from '@/domain/trips/roster';
 import { placeIdAt, rosterFields } from '@/domain/trips/trip';
 import { readProfile, readStanding, updateStanding } from '../account/standing';
 import { transact, type Writes } from '../platform/records';
+import { removalRef } from '../platform/removals';
 import { claimPlace } from '../plus/limits';
-import { countOpenedBy, deleteTripContents, readOwnTrip, trips } from './tripRecords';
+import { countOpenedBy, trips } from './tripRecords';
 
 export interface TripRequest {
   tripId: string;
@@ -46,7 +47,9 @@ export const createTrip = (
   transact(async (transaction) => {
     const existing = await trips().get(tripId, transaction);
     if (existing?.memberIds.includes(userId)) return;
-    if (existing) throw new Refusal('notAllowed');
+    // A new trip under a deleted one's id could read what is left of it.
+    const removal = await transaction.get(removalRef({ kind: 'trip', id: tripId, userId }));
+    if (existing || removal.exists) throw new Refusal('notAllowed');
 
     const { displayName } = await readProfile(userId, transaction);
     const me = placeIdAt(0);
@@ -61,14 +64,3 @@ export const createTrip = (
       { ownerId: tripId, now },
     );
   });
-
-/** Only a trip's last member may delete it, so nobody loses a history that they can read. */
-export async function deleteTrip({ tripId, userId, now }: TripRequest) {
-  await transact(async (transaction) => {
-    const { trip } = await readOwnTrip(transaction, tripId, userId);
-    if (trip.memberIds.length > 1) throw new Refusal('tripHasMembers');
-    unlistTrip(transaction, await readStanding(userId, transaction), tripId, now);
-    transaction.delete(trips().ref.doc(tripId));
-  });
-  await deleteTripContents(tripId);
-}

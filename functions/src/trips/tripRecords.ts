@@ -1,4 +1,4 @@
-import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import { isLive } from '@/domain/records/envelope';
 import { ROOT, tripSpace } from '@/domain/records/space';
 import { Refusal } from '@/domain/server/refusal';
@@ -45,7 +45,3 @@ export async function countOpenedBy(transaction: Transaction, userId: string) {
     places.some((place) => place.id === openedBy && place.userId === userId),
   ).length;
 }
-
-/** Call it once the trip's own document is gone, after which rules let nothing new in. */
-export const deleteTripContents = (tripId: string) =>
-  getFirestore().recursiveDelete(trips().ref.doc(tripId));

@@ -4,12 +4,13 @@ import type {
   QueryDocumentSnapshot,
   Transaction,
 } from 'firebase-admin/firestore';
-import { transact } from '../platform/records';
+import type { CollectionName } from '@/domain/records/collections';
+import { fromSnapshot } from '@/domain/records/envelope';
+import type { Space } from '@/domain/records/space';
+import { records, transact } from './records';
+import type { Steps } from './steps';
 
 const PAGE = 500;
-
-/** Work that yields after each write, and can be dropped there and begun again from the top. */
-export type Steps = AsyncGenerator<void, void>;
 
 type Change = (transaction: Transaction, document: QueryDocumentSnapshot) => unknown;
 
@@ -31,4 +32,18 @@ export const deleteAll = (query: Query): Steps =>
 /** Asks the database what is there, so a collection that no list names goes too. */
 export async function* deleteBelow(parent: DocumentReference): Steps {
   for (const collection of await parent.listCollections()) yield* deleteAll(collection);
+}
+
+/** For records that phones mirror. A tombstone has no fields, so it leaves any query on one. */
+export function leaveTombstones(
+  space: Space,
+  collection: CollectionName,
+  narrow: (all: Query) => Query,
+  now: number,
+): Steps {
+  const held = records(space, collection);
+  return sweep(narrow(held.ref), (transaction, document) => {
+    const record = fromSnapshot(document);
+    if (record) held.remove(transaction, record, now);
+  });
 }
