@@ -12,6 +12,10 @@ import { LIGHT } from '@/src/constants/colors';
 
 const INK = LIGHT.onFill as HexColor;
 const TRACK = LIGHT.fillTrack as HexColor;
+const PADDING = 14;
+const COLUMN_GAP = 20;
+/** Of a bold digit, as a share of the font size. */
+const DIGIT_WIDTH = 0.58;
 
 interface WordsProps {
   text: string;
@@ -58,7 +62,21 @@ function Bar({ fraction }: { fraction: number }) {
   );
 }
 
-function Figures({ figures, large }: { figures: WidgetFigures; large: boolean }) {
+interface FiguresProps {
+  figures: WidgetFigures;
+  large: boolean;
+  width: number;
+}
+
+/** Each launcher has a grid of its own, and a widget can be resized. */
+function spentSizeFor({ figures, large, width }: FiguresProps) {
+  const room = large || figures.categories.length === 0 ? width : (width - COLUMN_GAP) / 2;
+  const fitting = Math.floor(room / (DIGIT_WIDTH * figures.spent.length));
+  return Math.min(figures.spentSize, fitting);
+}
+
+function Figures(props: FiguresProps) {
+  const { figures, large } = props;
   const column = { width: 0, flex: 1, height: 'match_parent' } as const;
   return (
     <FlexWidget
@@ -72,14 +90,16 @@ function Figures({ figures, large }: { figures: WidgetFigures; large: boolean })
         <Ends text={figures.ledger} end={`🔥 ${figures.streak}`} size={13} weight="600" />
         <FlexWidget style={{ flex: 1 }} />
         <Words text={figures.period} size={11} />
-        <Words text={figures.spent} size={figures.spentSize} weight="bold" />
+        <Words text={figures.spent} size={spentSizeFor(props)} weight="bold" />
         {figures.used !== undefined && <Bar fraction={figures.used} />}
         <Words text={figures.left} size={13} weight="600" />
         <Words text={figures.budget} size={11} />
       </FlexWidget>
       {figures.categories.length > 0 && (
         <FlexWidget
-          style={large ? { width: 'match_parent', marginTop: 16 } : { ...column, marginLeft: 20 }}
+          style={
+            large ? { width: 'match_parent', marginTop: 16 } : { ...column, marginLeft: COLUMN_GAP }
+          }
         >
           {figures.categories.map(({ name, spent, share }, index) => (
             <FlexWidget key={index} style={{ width: 'match_parent', marginBottom: 7 }}>
@@ -93,7 +113,14 @@ function Figures({ figures, large }: { figures: WidgetFigures; large: boolean })
   );
 }
 
-export function AndroidWidget({ face, size }: { face: WidgetFace; size: WidgetSize }) {
+interface AndroidWidgetProps {
+  face: WidgetFace;
+  size: WidgetSize;
+  /** In dp, as the launcher placed it. */
+  width: number;
+}
+
+export function AndroidWidget({ face, size, width }: AndroidWidgetProps) {
   const { content, fill, route, spoken } = face;
   return (
     <FlexWidget
@@ -104,7 +131,7 @@ export function AndroidWidget({ face, size }: { face: WidgetFace; size: WidgetSi
         width: 'match_parent',
         height: 'match_parent',
         justifyContent: 'center',
-        padding: 14,
+        padding: PADDING,
         borderRadius: 24,
         backgroundColor: fill as HexColor,
       }}
@@ -115,7 +142,7 @@ export function AndroidWidget({ face, size }: { face: WidgetFace; size: WidgetSi
           <Words text={content.hint} size={13} lines={3} />
         </FlexWidget>
       ) : (
-        <Figures figures={content} large={size === 'large'} />
+        <Figures figures={content} large={size === 'large'} width={width - 2 * PADDING} />
       )}
     </FlexWidget>
   );

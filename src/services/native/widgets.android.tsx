@@ -14,8 +14,8 @@ import { AndroidWidget } from './AndroidWidget';
 
 const SNAPSHOT = 'widgetSnapshot';
 
-const drawToday = (snapshot: WidgetSnapshot, size: WidgetSize) => (
-  <AndroidWidget face={frameOn(snapshot, dayAt(Date.now()))[size]} size={size} />
+const drawToday = (snapshot: WidgetSnapshot, size: WidgetSize, width: number) => (
+  <AndroidWidget face={frameOn(snapshot, dayAt(Date.now()))[size]} size={size} width={width} />
 );
 
 async function storedSnapshot() {
@@ -26,7 +26,7 @@ async function storedSnapshot() {
 // Android runs this every half hour with no screen open, so it is registered as the bundle loads.
 registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) => {
   const size = WIDGET_SIZES.find((each) => ANDROID_WIDGETS[each] === widgetInfo.widgetName);
-  if (size) renderWidget(drawToday(await storedSnapshot(), size));
+  if (size) renderWidget(drawToday(await storedSnapshot(), size, widgetInfo.width));
 });
 
 export const widgets = widgetsShownBy(async (snapshot) => {
@@ -35,7 +35,7 @@ export const widgets = widgetsShownBy(async (snapshot) => {
     WIDGET_SIZES.map((size) =>
       requestWidgetUpdate({
         widgetName: ANDROID_WIDGETS[size],
-        renderWidget: () => drawToday(snapshot, size),
+        renderWidget: ({ width }) => drawToday(snapshot, size, width),
       }),
     ),
   );

@@ -17,7 +17,7 @@ jest.mock('@expo/ui/swift-ui/modifiers', () => ({}));
 const mockDrawn = {};
 jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({
   AndroidWidget: {
-    getWidgetInfo: async (widgetName) => [{ widgetName, widgetId: 1 }],
+    getWidgetInfo: async (widgetName) => [{ widgetName, widgetId: 1, width: 350 }],
     drawWidgetById: ({ light }, name) => (mockDrawn[name] = light),
   },
 }));
@@ -34,6 +34,7 @@ const flatten = (node, childrenOf) => [
   node,
   ...childrenOf(node).flatMap((child) => flatten(child, childrenOf)),
 ];
+const androidNodes = (size) => flatten(mockDrawn[`Spending${size}`], (node) => node.children);
 const wordsIn = (nodes) => nodes.flatMap(({ props }) => props.text ?? []).join('|');
 
 /** What the system would draw now, given only what the app left with it. */
@@ -50,13 +51,12 @@ const draw = Platform.select({
     );
     return { words: wordsIn(nodes), link: root.props.modifiers[0].url };
   },
-  async android(size) {
+  async android(size, width = 350) {
     const widgetName = `Spending${size}`;
-    await registerTask.mock.lastCall[1]()({ widgetName, widgetAction: 'WIDGET_UPDATE' });
-    const root = mockDrawn[widgetName];
+    await registerTask.mock.lastCall[1]()({ widgetName, width, widgetAction: 'WIDGET_UPDATE' });
     return {
-      words: wordsIn(flatten(root, (node) => node.children)),
-      link: root.props.clickActionData.uri,
+      words: wordsIn(androidNodes(size)),
+      link: mockDrawn[widgetName].props.clickActionData.uri,
     };
   },
 });
@@ -76,6 +76,20 @@ it.each(['Small', 'Medium', 'Large'])(
     expect((await draw(size)).words).toMatch(/February\|\$0\.00\|\$500\.00 left\|Budget \$500$/);
   },
 );
+
+if (Platform.OS === 'android') {
+  it.each([
+    ['Small', 170, 26],
+    ['Small', 124, 23],
+    ['Medium', 248, 24],
+    ['Large', 248, 34],
+  ])('fits the amount into a %s widget that is %s wide', async (size, width, fontSize) => {
+    await widgets.show(sampleSnapshot());
+    await draw(size, width);
+    const spent = androidNodes(size).find(({ props }) => props.text === '$480.00');
+    expect(spent.props.fontSize).toBe(fontSize);
+  });
+}
 
 it('masks amounts, and offers Plus in place of a larger size', async () => {
   await widgets.show(sampleSnapshot({ masked: true, plus: false }));
