@@ -11,11 +11,16 @@ const filtersOf = (where) =>
 
 const modeOf = ({ order, arrayConfig }) => order ?? arrayConfig;
 
-function hasSingleFieldIndex(collectionId: string, scope: string, field: string) {
+function hasSingleFieldIndex(
+  file: typeof declared,
+  collectionId: string,
+  scope: string,
+  field: string,
+) {
   const [path, mode] = field.split(' ');
   const override = [path, '*']
     .map((wanted) =>
-      declared.fieldOverrides.find(
+      file.fieldOverrides.find(
         (each) => each.collectionGroup === collectionId && each.fieldPath === wanted,
       ),
     )
@@ -29,6 +34,7 @@ function hasSingleFieldIndex(collectionId: string, scope: string, field: string)
 export function missingIndexFor(
   { from: [source], where, orderBy = [] }: any,
   summed: string[] = [],
+  file = declared,
 ): string | null {
   const scope = source.allDescendants ? 'COLLECTION_GROUP' : 'COLLECTION';
   const equal = new Set<string>();
@@ -48,8 +54,8 @@ export function missingIndexFor(
 
   const mergesSingles =
     (sorted.size === 0 || needed.length === 1) &&
-    needed.every((field) => hasSingleFieldIndex(source.collectionId, scope, field));
-  const hasComposite = declared.indexes.some(({ collectionGroup, queryScope, fields }) => {
+    needed.every((field) => hasSingleFieldIndex(file, source.collectionId, scope, field));
+  const hasComposite = file.indexes.some(({ collectionGroup, queryScope, fields }) => {
     const held = fields.map((field: any) => `${field.fieldPath} ${modeOf(field)}`);
     const inOrder = [...held.slice(0, equal.size).sort(), ...held.slice(equal.size)];
     return (
