@@ -1,5 +1,6 @@
-import { use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { CoverContext } from '@/src/hooks/lock/useCover';
 import { Covered } from './Covered';
 
@@ -23,6 +24,8 @@ function useTurn(): boolean {
   return ready;
 }
 
+const InOverlayContext = createContext(false);
+
 interface OverlayProps {
   label: string;
   /** Android's Back, or Escape. */
@@ -35,17 +38,22 @@ interface OverlayProps {
  * Nothing can be drawn over it, so it draws a lock's cover itself.
  */
 export function Overlay({ label, onRequestClose, children }: OverlayProps) {
-  const cover = use(CoverContext);
+  const [cover, visible] = [use(CoverContext), useTurn()];
+  const content = <Covered cover={cover}>{children}</Covered>;
+  // Told to close a modal with another above it, iOS closes only the upper one. This is no modal.
+  if (Platform.OS === 'ios' && use(InOverlayContext))
+    return <FullWindowOverlay>{content}</FullWindowOverlay>;
+
   return (
     <Modal
-      visible={useTurn()}
+      visible={visible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={cover ? undefined : label}
       onRequestClose={() => cover ?? onRequestClose()}
     >
-      <Covered cover={cover}>{children}</Covered>
+      <InOverlayContext value>{content}</InOverlayContext>
     </Modal>
   );
 }
