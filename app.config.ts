@@ -119,6 +119,7 @@ const config: ExpoConfig = {
         ],
       },
     ],
+    './plugins/withPrivateWidgets',
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 240, backgroundColor: BRAND_BLUE },

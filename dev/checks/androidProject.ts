@@ -68,6 +68,15 @@ export async function checkAndroidProject(folder: string) {
     'Gradle would not find Notifee’s core.',
   );
 
+  const manifestText = readFileSync(manifestFile, 'utf8');
+  assert(
+    /RNWidgetImageProvider"[^>]*tools:node="remove"/.test(manifestText) &&
+      manifestText.includes('"app.twopurse.widgets.PrivateWidgetImages"') &&
+      existsSync(
+        path.join(folder, 'app/src/main/java/app/twopurse/widgets/PrivateWidgetImages.java'),
+      ),
+    'Any app could read the widgets’ pictures.',
+  );
   for (const name of Object.values(ANDROID_WIDGETS)) {
     assert(
       application.receiver?.some(({ $ }) => $['android:name'].endsWith(`.${name}`)),
