@@ -1,4 +1,5 @@
 import type { Services } from '@/src/services';
+import { ownAds } from '@/src/services/adSlot';
 import { appleSignIn } from './appleSignIn';
 import { billing } from './billing';
 import { connectivity } from './connectivity';
@@ -25,6 +26,7 @@ export const standIns: Services = {
   receiptReader,
   widgets,
   billing,
+  adSlot: ownAds,
   push,
   notifications,
   lock,

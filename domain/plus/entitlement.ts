@@ -3,7 +3,8 @@ import type { Standing } from '../account/collections';
 /** How many of each a free account may have made and still have active. */
 export const FREE_LIMITS = { subLedgers: 2, trips: 1, goals: 3 };
 
-export type PlusFeature = keyof typeof FREE_LIMITS | 'csv' | 'themes' | 'widgets';
+export const PLUS_FEATURES = ['subLedgers', 'trips', 'goals', 'widgets', 'themes', 'csv'] as const;
+export type PlusFeature = (typeof PLUS_FEATURES)[number];
 
 /** `needsPlus` carries the `feature` that was asked for. */
 export type PlusRefusal =

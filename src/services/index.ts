@@ -1,3 +1,4 @@
+import type { AdSlot } from './adSlot';
 import type { AppleSignIn } from './appleSignIn';
 import type { Billing } from './billing';
 import type { Connectivity } from './connectivity';
@@ -25,6 +26,7 @@ export interface Services {
   receiptReader: ReceiptReader;
   widgets: Widgets;
   billing: Billing;
+  adSlot: AdSlot;
   push: Push;
   notifications: Notifications;
   lock: Lock;

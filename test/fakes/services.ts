@@ -1,4 +1,5 @@
 import type { Services } from '@/src/services';
+import { ownAds } from '@/src/services/adSlot';
 import { fakeReceiptReader } from './receiptReader';
 import { MemoryStorage } from './storage';
 
@@ -32,6 +33,7 @@ export const fakeServices = (overrides: Partial<Services> = {}): Services => ({
     watch: silent(),
     manage: resolving(),
   },
+  adSlot: ownAds,
   widgets: { show: resolving(), clear: resolving() },
   receiptReader: fakeReceiptReader(),
   receiptPhotos: {

@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { dayOfMonth } from '@/domain/values/day';
 import { useToday } from '@/src/hooks/common/useToday';
 import { useHasPlus, useUpgrade } from '@/src/hooks/plus/usePlus';
+import { useServices } from '@/src/hooks/session/runtime';
 import { Badge, IconTile, ListCard, Row } from '../common';
-import { BENEFIT_LOOKS, BENEFITS } from './benefits';
+import { BENEFIT_LOOKS } from './benefits';
 
-const PITCHES = BENEFITS.filter((benefit) => benefit !== 'ads');
-
-/** Our own card for Plus, with another pitch each day. Paid accounts see nothing. */
+/** Draws what the `adSlot` service gives it. It must stay off the vault and the lock. */
 export function AdSlot() {
   const { t } = useTranslation(undefined, { keyPrefix: 'plus' });
-  const [plus, upgrade] = [useHasPlus(), useUpgrade()];
-  const pitch = PITCHES[dayOfMonth(useToday()) % PITCHES.length];
-  if (plus || !pitch) return null;
+  const [{ adSlot }, upgrade] = [useServices(), useUpgrade()];
+  const pitch = adSlot.adFor({ paid: useHasPlus(), today: useToday() });
+  if (!pitch) return null;
 
   const feature = t(`features.${pitch}.title`);
   return (

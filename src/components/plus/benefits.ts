@@ -1,8 +1,9 @@
 import type { Hue } from '@/domain/ledger/category';
-import type { PlusFeature } from '@/domain/plus/entitlement';
+import { PLUS_FEATURES } from '@/domain/plus/entitlement';
 import type { IconName } from '../common';
 
-export type Benefit = PlusFeature | 'ads';
+export const BENEFITS = [...PLUS_FEATURES, 'ads'] as const;
+export type Benefit = (typeof BENEFITS)[number];
 
 export const BENEFIT_LOOKS: Record<Benefit, { icon: IconName; hue: Hue }> = {
   subLedgers: { icon: 'albums', hue: 'violet' },
@@ -13,5 +14,3 @@ export const BENEFIT_LOOKS: Record<Benefit, { icon: IconName; hue: Hue }> = {
   csv: { icon: 'document-text', hue: 'amber' },
   ads: { icon: 'eye-off', hue: 'coral' },
 };
-
-export const BENEFITS = Object.keys(BENEFIT_LOOKS) as Benefit[];

@@ -1,4 +1,5 @@
 import type { Services } from '..';
+import { ownAds } from '../adSlot';
 import { createAppleSignIn } from './appleSignIn';
 import { billing } from './billing';
 import { connectivity } from './connectivity';
@@ -25,6 +26,7 @@ export const nativeServices: Services = {
   receiptReader,
   widgets,
   billing,
+  adSlot: ownAds,
   push,
   notifications,
   lock,
