@@ -23,13 +23,16 @@ afterEach(async () => {
 afterAll(() => getFirestore().terminate());
 
 /** Repeats a check until it passes. */
-export async function eventually(check: () => unknown, tries = 3000): Promise<void> {
+export async function eventually<Result>(
+  check: () => Result,
+  tries = 3000,
+): Promise<Awaited<Result>> {
   try {
-    await check();
+    return await check();
   } catch (error) {
     if (tries === 0) throw error;
     await sleep(50);
-    await eventually(check, tries - 1);
+    return eventually(check, tries - 1);
   }
 }
 

@@ -6,8 +6,9 @@ import type { Remote } from '@/src/api/remote';
 import type { KeyValueStorage } from '@/src/services/storage';
 import type { Sync } from '@/src/sync/sync';
 import { createQueue } from '@/src/sync/timing';
-import { addDevice } from './device';
+import { addDevice, eventually } from './device';
 import type { Model } from './model';
+import type { TriggerEvents } from './triggerEvents';
 
 const CLOCK_ERRORS = [-365 * DAY, -2 * HOUR, 2 * HOUR, 365 * DAY];
 const LOSS_RATE = 0.08;
@@ -18,7 +19,12 @@ const never = () => new Promise<never>(() => undefined);
 const inTurn = createQueue();
 
 /** A phone with a wrong clock and a lossy link, which can die between any two steps. */
-export async function addUnreliablePhone(person: Person, model: Model, random: Faker) {
+export async function addUnreliablePhone(
+  person: Person,
+  model: Model,
+  events: TriggerEvents,
+  random: Faker,
+) {
   const device = await addDevice(person);
   const phone = {
     person,
@@ -80,7 +86,10 @@ export async function addUnreliablePhone(person: Person, model: Model, random: F
       async send(place, edits) {
         await step().then(lose);
         const stored = await inTurn(async () => {
-          const result = await device.remote.send(place, edits);
+          // A request that the emulator fails may still have been applied, so it keeps its turn.
+          const result = await events.around(edits, () =>
+            eventually(() => device.remote.send(place, edits), 20),
+          );
           edits.forEach((edit) => model.deliver(edit));
           return result;
         });
