@@ -62,3 +62,6 @@ export const converterOf =
     const quote = quoteFor(from, to, day);
     return quote && convertAt(amount, from, to, quote);
   };
+
+export const converterOver = (tables: readonly RateTable[]): Converter =>
+  converterOf((from, to, day) => quoteFrom(tables, from, to, day));

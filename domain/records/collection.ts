@@ -16,6 +16,8 @@ export interface Collection {
   monthly?: true;
   /** Written for the server to read, and never copied to a device. */
   unmirrored?: true;
+  /** The fields that an edit made on `base` has to write instead, given what is stored by now. */
+  rebase?(stored: object, base: object, edited: object): object;
 }
 
 export type Collections = Record<string, Collection>;

@@ -1,6 +1,6 @@
-import { monthOf } from '../values/day';
+import { monthOf, type Day } from '../values/day';
 import { collectionNamed, type Place } from './collections';
-import { REMEMBERED_EDITS, REMEMBERED_MONTHS, versionOf, type Envelope } from './envelope';
+import { isLive, REMEMBERED_EDITS, REMEMBERED_MONTHS, versionOf, type Envelope } from './envelope';
 
 /** One change to one record: its whole new content, or its deletion. */
 export interface Edit extends Place {
@@ -16,7 +16,17 @@ export interface Edit extends Place {
   editedAt: number;
   /** Made by the app and not by a person, so it gives way to any version it has not seen. */
   yields: boolean;
+  /** The fields of the base version, in a collection that rebases its edits. */
+  base?: object;
+  /** Set when it only shows what a recurring rule owes. Sending it has the server post that. */
+  previews?: { ruleId: string; through: Day };
+  /** The currency of its private ledger at the time, which can change while that is empty. */
+  ledgerCurrency?: string;
 }
+
+/** The app's own change to a record, which holds nothing that a person could want back. */
+export const isAdjustment = ({ yields, baseVersion }: Edit): boolean =>
+  yields && baseVersion !== null;
 
 type Verdict = 'apply' | 'duplicate' | 'superseded' | 'yielded';
 
@@ -28,7 +38,7 @@ const holds = (value: unknown, expected: unknown): boolean =>
 
 /** Last write wins. Capping the stored time at the server's stops a fast clock winning for ever. */
 export function judgeEdit(stored: Envelope | undefined, edit: Edit): Verdict {
-  if (!stored) return 'apply';
+  if (!stored) return isAdjustment(edit) ? 'yielded' : 'apply';
   if (stored.editIds.includes(edit.id)) return 'duplicate';
   if (versionOf(stored) === edit.baseVersion) return 'apply';
   if (edit.was && holds(stored, edit.was)) return 'apply';
@@ -60,7 +70,10 @@ export const envelopeAfter = (
   syncedAt: 0,
 });
 
-function fieldsAfter(stored: Envelope | undefined, { fields, was }: Edit): object {
+function fieldsAfter(stored: Envelope | undefined, edit: Edit): object {
+  const { fields, was, base } = edit;
+  if (stored && base && isLive(stored))
+    return { ...fields, ...collectionNamed(edit.collection).rebase?.(stored, base, fields) };
   if (!stored || !was) return fields;
   const changed = Object.entries(fields).filter(([name]) => name in was);
   return { ...stored, ...Object.fromEntries(changed) };

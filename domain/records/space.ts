@@ -10,5 +10,8 @@ export const tripSpace = (tripId: string): Space => `trips/${tripId}`;
 
 export const kindOfSpace = (space: Space) => space.split('/')[0] as SpaceKind;
 
+export const householdIdOf = (space: Space): string | null =>
+  (kindOfSpace(space) === 'households' && space.split('/')[1]) || null;
+
 export const collectionPath = (space: Space, collection: string): string =>
   space === ROOT ? collection : `${space}/${collection}`;

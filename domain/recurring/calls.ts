@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineCall } from '../server/call';
+import { daySchema } from '../values/day';
 import { idSchema } from '../values/text';
 
 export const RULES_A_CALL = 50;
@@ -13,6 +14,8 @@ export const catchUpCall = defineCall(
   z.object({
     householdId: idSchema.nullable(),
     ruleIds: z.array(idSchema).min(1).max(RULES_A_CALL),
+    /** For the caller's own rules, the day to go by instead. */
+    through: daySchema.optional(),
   }),
   z.array(z.object({ id: idSchema, revision: z.int() })),
 );

@@ -16,7 +16,7 @@ export const scheduleSchema = z.strictObject({
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
 
-function dateAfter(date: Day, { interval, anchorDay }: Schedule): Day {
+export function dateAfter(date: Day, { interval, anchorDay }: Schedule): Day {
   if (interval === 'weekly') return addDays(date, 7);
   if (interval === 'fortnightly') return addDays(date, 14);
   return dayInMonth(addMonths(monthOf(date), interval === 'monthly' ? 1 : 12), anchorDay);

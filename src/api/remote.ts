@@ -2,6 +2,8 @@ import { editHouseholdCall } from '@/domain/household/calls';
 import { writerOf, type Place } from '@/domain/records/collections';
 import type { Edit } from '@/domain/records/edit';
 import type { Envelope } from '@/domain/records/envelope';
+import { householdIdOf } from '@/domain/records/space';
+import { catchUpCall } from '@/domain/recurring/calls';
 import { serverTimeCall } from '@/domain/server/call';
 import { Refusal } from '@/domain/server/refusal';
 import type { Day } from '@/domain/values/day';
@@ -37,12 +39,21 @@ export function createRemote(firebase: Firebase, userId: string): Remote {
     for (const { space, deleted, ...edit } of edits) {
       const input = editHouseholdCall.input.safeParse({
         ...edit,
-        householdId: space.split('/')[1],
+        householdId: householdIdOf(space),
       });
       if (deleted || !input.success) throw new Refusal('invalid');
       stored.push(await call(editHouseholdCall, input.data));
     }
     return stored;
+  }
+
+  async function postPreviewed(edits: Edit[]) {
+    const lastOfEachRule = new Map(edits.map((edit) => [edit.previews?.ruleId, edit]));
+    for (const { space, previews } of lastOfEachRule.values()) {
+      if (!previews) continue;
+      const { ruleId, through } = previews;
+      await call(catchUpCall, { householdId: householdIdOf(space), ruleIds: [ruleId], through });
+    }
   }
 
   return {
@@ -56,7 +67,7 @@ export function createRemote(firebase: Firebase, userId: string): Remote {
       const sending =
         writerOf(place) === 'members'
           ? sendThroughFunction(edits)
-          : writeEdits(firestore, userId, edits);
+          : postPreviewed(edits).then(() => writeEdits(firebase, userId, edits));
       return sending.finally(requireSignIn);
     },
   };

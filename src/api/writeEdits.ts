@@ -1,34 +1,30 @@
-import {
-  doc,
-  runTransaction,
-  serverTimestamp,
-  type Firestore,
-  type Transaction,
-} from 'firebase/firestore';
+import { doc, runTransaction, serverTimestamp, type Transaction } from 'firebase/firestore';
+import { isUnconverted } from '@/domain/ledger/revalue';
 import { isLogged } from '@/domain/records/collections';
 import { applyEdit, asSuperseded, judgeEdit, type Edit } from '@/domain/records/edit';
 import { fromSnapshot, toDocument, versionOf, type Envelope } from '@/domain/records/envelope';
 import { collectionPath } from '@/domain/records/space';
+import { createCaller } from './calls';
 import { refusalFrom } from './errors';
-
-type Reader = (edit: Edit) => Promise<Envelope | undefined>;
+import type { Firebase } from './firebase';
+import { revalueEdits, type Address, type Reader } from './revalueEdits';
 
 interface Outcome {
-  /** The record as it will stand. */
-  record: Envelope;
+  /** The record as it will stand, if there is one. */
+  record: Envelope | undefined;
   write?: { edit: Edit; record: Envelope };
 }
 
 async function outcomeOf(edit: Edit, userId: string, read: Reader): Promise<Outcome> {
   const stored = await read(edit);
-  const verdict = judgeEdit(stored, edit);
+  const verdict = edit.previews ? 'yielded' : judgeEdit(stored, edit);
   const isContested = stored && versionOf(stored) !== edit.baseVersion;
   if (isContested && isLogged(edit) && (verdict === 'apply' || verdict === 'superseded')) {
     const { write } = await outcomeOf(asSuperseded(edit), userId, read);
     // An edit that was logged as lost stays lost when it is sent again.
     if (verdict === 'superseded' || !write) return { record: stored, write };
   }
-  if (stored && verdict !== 'apply') return { record: stored };
+  if (verdict !== 'apply') return { record: stored };
   const record = applyEdit(stored, edit, userId);
   return { record, write: { edit, record } };
 }
@@ -40,22 +36,29 @@ async function outcomeOf(edit: Edit, userId: string, read: Reader): Promise<Outc
  * New records are first tried without a read. The rules demand the next revision, so a denial
  * can mean that the document had changed; it is final only when a fresh read shows no change.
  */
-export async function writeEdits(firestore: Firestore, userId: string, edits: Edit[]) {
-  const refOf = (edit: Edit) =>
-    doc(firestore, collectionPath(edit.space, edit.collection), edit.recordId);
-  let unread = edits.every(({ baseVersion }) => baseVersion === null);
+export async function writeEdits(firebase: Firebase, userId: string, edits: Edit[]) {
+  const { firestore } = firebase;
+  const refOf = ({ space, collection, recordId }: Address) =>
+    doc(firestore, collectionPath(space, collection), recordId);
+  const allNew = edits.every(({ baseVersion, previews }) => baseVersion === null && !previews);
   let revisionsTried = '';
   let revisionsDenied = '';
 
   async function attempt(transaction: Transaction): Promise<Envelope[]> {
-    const read: Reader = async (edit) =>
-      unread ? undefined : fromSnapshot(await transaction.get(refOf(edit)));
-    const outcomes = await Promise.all(edits.map((edit) => outcomeOf(edit, userId, read)));
-    revisionsTried = outcomes.map(({ record, write }) => `${record.revision}${!!write}`).join();
+    const isFirst = !revisionsDenied;
+    const read: Reader = async (address) => fromSnapshot(await transaction.get(refOf(address)));
+    const readStored: Reader = isFirst && allNew ? async () => undefined : read;
+    const valued =
+      isFirst && edits.every(isUnconverted)
+        ? edits
+        : await revalueEdits(edits, read, createCaller(firebase));
+
+    const outcomes = await Promise.all(valued.map((edit) => outcomeOf(edit, userId, readStored)));
+    revisionsTried = outcomes.map(({ record, write }) => `${record?.revision}${!!write}`).join();
     for (const { write } of outcomes) {
       if (write) transaction.set(refOf(write.edit), toDocument(write.record, serverTimestamp()));
     }
-    return outcomes.map(({ record }) => record);
+    return outcomes.flatMap(({ record }) => record ?? []);
   }
 
   for (;;) {
@@ -65,7 +68,6 @@ export async function writeEdits(firestore: Firestore, userId: string, edits: Ed
       const refusal = refusalFrom(error);
       if (refusal.reason !== 'notAllowed' || revisionsTried === revisionsDenied) throw refusal;
       revisionsDenied = revisionsTried;
-      unread = false;
     }
   }
 }

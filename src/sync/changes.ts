@@ -9,13 +9,13 @@ import {
   type RecordOf,
 } from '@/domain/records/collections';
 import { envelopeAfter, type Edit } from '@/domain/records/edit';
-import { fieldsOf, versionOf, type Envelope } from '@/domain/records/envelope';
+import { fieldsOf, isLive, versionOf, type Envelope } from '@/domain/records/envelope';
 import type { Space } from '@/domain/records/space';
 import { Refusal } from '@/domain/server/refusal';
 import type { Queued } from './outbox';
 
 /** What a hook asks for. `sync.commit` turns it into an edit. */
-export interface Change extends Place, Pick<Edit, 'was'> {
+export interface Change extends Place, Pick<Edit, 'was' | 'previews' | 'ledgerCurrency'> {
   recordId: string;
   /** Null deletes. */
   fields: object | null;
@@ -67,6 +67,11 @@ function checkedFields(change: Change, current: Envelope | undefined): object {
   return checked.data;
 }
 
+function baseFor({ collection, fields }: Change, current: Envelope | undefined) {
+  const rebases = fields && collectionNamed(collection).rebase;
+  return rebases && current && isLive(current) ? fieldsOf(current) : undefined;
+}
+
 /** Returns null for a change with nothing to do. */
 export function toQueued(
   change: Change,
@@ -89,6 +94,9 @@ export function toQueued(
     baseVersion: versionOf(current),
     editedAt: now,
     yields: change.manner !== 'byHand',
+    base: baseFor(change, current),
+    previews: change.previews,
+    ledgerCurrency: change.ledgerCurrency,
   };
   return { edit, envelope: envelopeAfter(current, edit, userId) };
 }

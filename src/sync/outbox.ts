@@ -1,4 +1,4 @@
-import type { Edit } from '@/domain/records/edit';
+import { isAdjustment, type Edit } from '@/domain/records/edit';
 import type { Envelope } from '@/domain/records/envelope';
 import type { RefusalReason } from '@/domain/server/refusal';
 import { chunk } from '@/domain/values/lists';
@@ -22,9 +22,6 @@ const isPage = (value: unknown): value is Queued[] =>
   value.every((item: Partial<Queued> | null) => item?.edit && item.envelope);
 
 const shardKeysOf = ({ edit, envelope }: Queued) => shardsOf(edit, envelope).map(shardKey);
-
-/** The app's own change to a record, which holds nothing that a person could want back. */
-const isAdjustment = ({ edit }: Queued) => edit.yields && edit.baseVersion !== null;
 
 /** The edits that the server has not accepted yet, in order, kept across restarts. */
 export class Outbox {
@@ -100,7 +97,7 @@ export class Outbox {
 
   /** Each takes the place of the refused edits it was made on, so that a record is offered once. */
   refuse(items: Queued[], refusal: RefusalReason) {
-    const kept = items.filter((item) => !isAdjustment(item));
+    const kept = items.filter(({ edit }) => !isAdjustment(edit) && !edit.previews);
     const history = new Set(
       kept.flatMap(({ edit, envelope }) => (edit.was ? [] : envelope.editIds)),
     );

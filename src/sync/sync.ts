@@ -1,3 +1,4 @@
+import { ledgerValuing } from '@/domain/ledger/revalue';
 import {
   collectionNamed,
   type CollectionName,
@@ -139,7 +140,12 @@ export class Sync {
     const items = [changes].flat().flatMap((change) => {
       const known = byPlace.get(placeKey(change)) ?? this.loadedIn(change);
       byPlace.set(placeKey(change), known);
-      const item = toQueued(change, known.get(change.recordId), this.userId, now);
+      const item = toQueued(
+        this.withLedgerCurrency(change),
+        known.get(change.recordId),
+        this.userId,
+        now,
+      );
       if (item) known.set(change.recordId, { ...item.edit.fields, ...item.envelope });
       return item ?? [];
     });
@@ -210,6 +216,13 @@ export class Sync {
     const keys = items.flatMap(({ edit, envelope }) => shardsOf(edit, envelope).map(shardKey));
     await Promise.all([this.outbox.add(items), this.mirror.load(keys)]);
     if (this.connected) this.sender.wake();
+  }
+
+  private withLedgerCurrency(change: Change): Change {
+    const ledgerId = ledgerValuing(change);
+    const ledgers = this.mirror.table(shardKey({ space: change.space, collection: 'ledgers' }));
+    const ledger = ledgerId && (ledgers?.get(ledgerId) as RecordOf<'ledgers'> | undefined);
+    return ledger ? { ...change, ledgerCurrency: ledger.currency } : change;
   }
 
   private loadedIn(place: Place): Map<string, Envelope> {

@@ -105,9 +105,9 @@ export function fakeBackend(account: typeof MAYA | null = MAYA) {
       },
       async send(_place, edits) {
         sent.push(...edits);
-        return edits.map((edit) => {
+        return edits.flatMap((edit) => {
           const stored = held(edit.space, edit.collection, edit.recordId);
-          return judgeEdit(stored, edit) === 'apply' ? write(edit) : stored;
+          return judgeEdit(stored, edit) === 'apply' ? write(edit) : (stored ?? []);
         });
       },
       fetchDatedFrom: async () => [],

@@ -1,11 +1,5 @@
 import { getFirestore, type Query } from 'firebase-admin/firestore';
-import {
-  converterOf,
-  quoteFrom,
-  rateTableSchema,
-  type Converter,
-  type RateTable,
-} from '@/domain/fx/rates';
+import { converterOver, rateTableSchema, type Converter, type RateTable } from '@/domain/fx/rates';
 import type { Day } from '@/domain/values/day';
 import bundled from './bundledRates.json';
 
@@ -42,6 +36,5 @@ export async function tablesFor(days: readonly Day[]): Promise<RateTable[]> {
 
 /** Converts amounts dated on any of the given days. Call it outside a transaction. */
 export async function converterFor(days: readonly Day[]): Promise<Converter> {
-  const tables = await tablesFor(days);
-  return converterOf((from, to, day) => quoteFrom(tables, from, to, day));
+  return converterOver(await tablesFor(days));
 }

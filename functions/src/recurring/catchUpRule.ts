@@ -29,9 +29,15 @@ async function readLedger(
 }
 
 /** Takes one step for a rule that was seen to be due, and gives the rule as it then stands. */
-export async function catchUpRule(space: Space, seen: Rule, now: number): Promise<Rule> {
+export async function catchUpRule(
+  space: Space,
+  seen: Rule,
+  now: number,
+  through?: Day,
+): Promise<Rule> {
   const [rules, entries] = [records(space, 'recurringRules'), records(space, 'entries')];
-  const convert = await converterFor(isSound(seen) ? rateDaysOf(seen, latestDayAt(now)) : []);
+  const rateDays = isSound(seen) ? rateDaysOf(seen, through ?? latestDayAt(now)) : [];
+  const convert = await converterFor(rateDays);
 
   return transact(async (transaction) => {
     const rule = await rules.get(seen.id, transaction);
@@ -42,7 +48,7 @@ export async function catchUpRule(space: Space, seen: Rule, now: number): Promis
 
     const ledger = isSound(rule) && (await readLedger(transaction, space, rule));
     if (!ledger) return change({ active: false });
-    const today = dayAt(now, ledger.timeZone);
+    const today = through ?? dayAt(now, ledger.timeZone);
     const step = catchUp(rule, { today, currency: ledger.currency, convert });
     if (!step) return rule;
     if (ledger.archived) return change(movedPast(rule, today));

@@ -13,14 +13,18 @@ const DAILY = { schedule: '5 0 * * *', timeZone: 'UTC', timeoutSeconds: 1800, re
 export const recurringFunctions = (clock: Clock) => ({
   postRecurring: onSchedule(DAILY, () => postDueRules(clock.now())),
 
-  catchUpRules: callable(catchUpCall, async ({ householdId, ruleIds }, userId) => {
+  catchUpRules: callable(catchUpCall, async ({ householdId, ruleIds, through }, userId) => {
     if (householdId) await readActiveHousehold(householdId, userId);
     const space = householdId ? householdSpace(householdId) : userSpace(userId);
     const stored = await Promise.all(
       [...new Set(ruleIds)].map((id) => records(space, 'recurringRules').get(id)),
     );
     const rules = await Promise.all(
-      stored.flatMap((rule) => (rule ? catchUpRule(space, rule, clock.now()) : [])),
+      stored
+        .filter((rule) => !!rule)
+        .map((rule) =>
+          catchUpRule(space, rule, clock.now(), rule.ownerId === userId ? through : undefined),
+        ),
     );
     return rules.map(({ id, revision }) => ({ id, revision }));
   }),

@@ -7,7 +7,10 @@ import { adjusting, creating } from '@/src/sync/changes';
 import type { Sync } from '@/src/sync/sync';
 import { loadConverter } from '../fx/rateCache';
 
-/** Queues the entries that one of the person's own rules owes. It needs no connection. */
+/**
+ * Shows the entries that one of the person's own rules owes, with no need of a connection. What the
+ * server then posts, from the rule as it stands there, takes their place.
+ */
 export async function postDue(
   sync: Sync,
   call: Caller,
@@ -26,8 +29,9 @@ export async function postDue(
   const rule = sync.find(space, 'recurringRules', ruleId);
   const step = rule && catchUp(rule, { today, currency, convert });
   if (!step) return;
-  await sync.commit([
+  const changes = [
     ...step.occurrences.map(({ id, fields }) => creating(space, 'entries', id, fields)),
     adjusting(space, 'recurringRules', ruleId, { ...rule, ...step.advanced }),
-  ]);
+  ];
+  await sync.commit(changes.map((change) => ({ ...change, previews: { ruleId, through: today } })));
 }

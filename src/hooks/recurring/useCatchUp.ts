@@ -18,7 +18,7 @@ import type { LedgerRules } from './useRules';
 
 /**
  * The server goes first: it can post a partner's rules, and knows of a pause or an edit made on
- * another device. The phone posts its own when that fails, or when its day is ahead of the ledger's.
+ * another device. The phone shows its own when that fails, or when its day is ahead of the ledger's.
  */
 async function catchUpRules(sync: Sync, call: Caller, ledger: Ledger, rules: Rule[], today: Day) {
   const stored = await call(catchUpCall, {

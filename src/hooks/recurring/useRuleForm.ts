@@ -5,6 +5,8 @@ import { splitAcross } from '@/domain/household/split';
 import { otherCategoryId } from '@/domain/ledger/category';
 import { signedAmount } from '@/domain/ledger/entry';
 import type { Ledger } from '@/domain/ledger/ledger';
+import { isLive } from '@/domain/records/envelope';
+import { rebaseSchedule } from '@/domain/recurring/rebase';
 import type { Rule, RuleFields } from '@/domain/recurring/rule';
 import { ruleFormSchema, type RuleDraft } from '@/domain/recurring/ruleForm';
 import { isOver, resumedOn } from '@/domain/recurring/schedule';
@@ -30,8 +32,9 @@ export function useRuleForm(ledger: Ledger, rule: Rule | undefined) {
   const homeCurrency = ledger.currency;
   const savedCurrency = rule?.currency ?? homeCurrency;
   const [currency, setCurrency] = useState(savedCurrency);
+  const [opened] = useState(rule);
   // Editing leaves a paused rule paused, and starts one that was over again.
-  const active = !rule || rule.active || isOver(rule);
+  const active = !opened || opened.active || isOver(opened);
 
   const form = useSchemaForm(ruleFormSchema(currency, decimalMark), {
     ledgerId: ledger.id,
@@ -58,7 +61,9 @@ export function useRuleForm(ledger: Ledger, rule: Rule | undefined) {
     const id = rule?.id ?? uuid();
     // What was due before the edit is posted on the old terms.
     await postDue(sync, call, ledger, id, today);
-    await sync.commit(saving(ledger.space, 'recurringRules', id, fields));
+    const latest = sync.find(ledger.space, 'recurringRules', id);
+    const schedule = opened && latest && isLive(latest) && rebaseSchedule(latest, opened, fields);
+    await sync.commit(saving(ledger.space, 'recurringRules', id, { ...fields, ...schedule }));
     postDue(sync, call, ledger, id, today).catch(feedback.failed);
     haptics.success();
     guard.leave();
