@@ -126,3 +126,15 @@ it('reports the tap that launched the app once, and then each later tap', async 
   stop();
   expect(routes).toEqual(['/undo', '/ledger']);
 });
+
+it('does not follow an old tap again when the screens are opened anew', async () => {
+  const notification = { id: 'alert', data: { route: '/plan' } };
+  native.getInitialNotification.mockResolvedValue({ notification, pressAction: { id: 'default' } });
+  const open = jest.fn();
+  for (let visit = 0; visit < 2; visit++) {
+    const stop = notifications.onOpen(open);
+    await new Promise((resolve) => setTimeout(resolve));
+    stop();
+  }
+  expect(open.mock.calls).toEqual(onAndroid ? [['/plan']] : []);
+});

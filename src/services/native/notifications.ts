@@ -18,6 +18,7 @@ const BUTTON = 'button';
 let listener: ((route: string) => void) | null = null;
 /** A tap that came before the screens were ready. */
 let heldRoute: string | null = null;
+let lastTappedId: string | undefined;
 
 const allows = ({ authorizationStatus }: NotificationSettings) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
@@ -30,6 +31,7 @@ function routeOf({ notification, pressAction }: EventDetail): string | null {
 async function hear({ type, detail }: Event) {
   const route = (type === EventType.PRESS || type === EventType.ACTION_PRESS) && routeOf(detail);
   if (!route) return;
+  lastTappedId = detail.notification?.id;
   if (listener) listener(route);
   else heldRoute = route;
 }
@@ -108,10 +110,11 @@ export const notifications: Notifications = {
 
   onOpen(open) {
     let listening = true;
-    // Android may report the launching tap both here and as an event; iOS always sends the event.
+    // Android gives its latest tap here, even one that came as an event long ago. iOS sends only events.
     const launch = Platform.OS === 'android' ? notifee.getInitialNotification() : null;
     void Promise.resolve(launch).then((initial) => {
-      heldRoute ??= initial && routeOf(initial);
+      if (initial && initial.notification.id !== lastTappedId)
+        void hear({ type: EventType.PRESS, detail: initial });
       if (!listening) return;
       listener = open;
       if (heldRoute) open(heldRoute);
