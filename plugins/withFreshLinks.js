@@ -11,11 +11,18 @@ ${ON_CREATE}    val fromRecents = (intent.flags and android.content.Intent.FLAG_
     if (savedInstanceState != null || fromRecents) {
       intent = android.content.Intent(android.content.Intent.ACTION_MAIN).setComponent(componentName)
     }
+    if (intent.action == "expo.modules.quickactions.SHORTCUT") {
+      @Suppress("DEPRECATION")
+      val quickAction = intent.extras?.get("shortcut_data") as? android.os.BaseBundle
+      val link = android.net.Uri.parse("twopurse://" + quickAction?.getString("id").orEmpty())
+      intent = android.content.Intent(android.content.Intent.ACTION_VIEW, link).setComponent(componentName)
+    }
 `;
 
 /**
  * Android hands an activity its first intent again when it is restored or reopened from recents,
  * which would follow an add link twice. A new link that revives the process must replace it too.
+ * A quick action becomes a link, as expo-quick-actions loses one that opens a running process.
  */
 module.exports = (config) =>
   withMainActivity(config, (activity) => {

@@ -58,7 +58,7 @@ export async function checkAndroidProject(folder: string) {
   );
 
   const activity = await AndroidConfig.Paths.getMainActivityAsync(path.dirname(folder));
-  assert.match(activity.contents, /LAUNCHED_FROM_HISTORY.*super\.onCreate/s);
+  assert.match(activity.contents, /LAUNCHED_FROM_HISTORY.*shortcut_data.*super\.onCreate/s);
 
   const repositories = JSON.parse(property('android.extraMavenRepos') ?? '[]') as { url: string }[];
   assert(

@@ -2,12 +2,13 @@ import { addListener, setItems } from 'expo-quick-actions';
 import { Platform } from 'react-native';
 import { quickActions } from './quickActions';
 
-const mockRemove = jest.fn();
 jest.mock('expo-quick-actions', () => ({
   initial: { id: 'scan', title: 'Scan' },
   setItems: jest.fn(),
-  addListener: jest.fn(() => ({ remove: mockRemove })),
+  addListener: jest.fn(),
 }));
+
+const choose = (action) => jest.mocked(addListener).mock.lastCall[0](action);
 
 it('offers Add and Scan, with the system’s icons where it has any', async () => {
   await quickActions.offer({ entry: 'Add', scan: 'Scan' });
@@ -21,11 +22,17 @@ it('offers Add and Scan, with the system’s icons where it has any', async () =
 it('reports the action that launched the app once, then later ones that it knows', () => {
   const heard = jest.fn();
   quickActions.onChosen(heard)();
-  expect(mockRemove).toHaveBeenCalledTimes(1);
 
-  quickActions.onChosen(heard);
-  const [choose] = jest.mocked(addListener).mock.lastCall;
+  const stop = quickActions.onChosen(heard);
   choose({ id: 'entry', title: 'Add' });
   choose({ id: 'retired', title: 'Old' });
   expect(heard.mock.calls).toEqual([['scan'], ['entry']]);
+  stop();
+});
+
+it('keeps a choice made before the screens listen', () => {
+  const heard = jest.fn();
+  choose({ id: 'entry', title: 'Add' });
+  quickActions.onChosen(heard)();
+  expect(heard.mock.calls).toEqual([['entry']]);
 });

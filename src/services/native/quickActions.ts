@@ -4,7 +4,18 @@ import { QUICK_ACTIONS, type QuickAction, type QuickActions } from '../quickActi
 
 const APPLE_ICONS: Record<QuickAction, Action['icon']> = { entry: 'add', scan: 'capturePhoto' };
 
-let launchedWith = initial;
+let listener: ((action: QuickAction) => void) | null = null;
+/** A choice that came before the screens were ready, or while the app was still locked. */
+let held: QuickAction | undefined;
+
+function hear(chosen: Action | undefined) {
+  const action = QUICK_ACTIONS.find((id) => id === chosen?.id);
+  if (action && listener) listener(action);
+  else held = action;
+}
+
+hear(initial);
+addListener(hear);
 
 export const quickActions: QuickActions = {
   offer: (titles) =>
@@ -16,14 +27,10 @@ export const quickActions: QuickActions = {
       })),
     ),
 
-  onChosen(listener) {
-    function report(chosen: Action | undefined) {
-      const action = QUICK_ACTIONS.find((id) => id === chosen?.id);
-      if (action) listener(action);
-    }
-    report(launchedWith);
-    launchedWith = undefined;
-    const subscription = addListener(report);
-    return () => subscription.remove();
+  onChosen(report) {
+    listener = report;
+    if (held) report(held);
+    held = undefined;
+    return () => void (listener = null);
   },
 };
