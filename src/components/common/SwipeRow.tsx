@@ -1,6 +1,17 @@
-import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, {
+  type SwipeableMethods,
+  type SwipeableProps,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { themedStyles } from '@/src/hooks/common/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -24,24 +35,20 @@ interface SwipeRowProps {
   children(unlessSwiped: (onPress: () => void) => () => void): ReactNode;
 }
 
-export function SwipeRow({ id, actions, children }: SwipeRowProps) {
+interface Content extends Pick<SwipeRowProps, 'actions'> {
+  face: ReactNode;
+  swiped: boolean;
+}
+
+/** Swipeable costs more to draw than a row does, so new content goes past it and not through it. */
+const ContentContext = createContext<Content>({ face: null, actions: [], swiped: false });
+
+const Face = () => use(ContentContext).face;
+
+function Actions({ close }: Pick<SwipeableMethods, 'close'>) {
   const styles = useStyles();
-  const row = useRef<SwipeableMethods>(null);
-  const [swipedId, setSwipedId] = useState<string | null>(null);
-  const swiped = swipedId === id;
-  const shownId = useRef(id);
-  // Swipeable rebuilds its gestures whenever one of its callbacks changes.
-  const onDrag = useCallback(() => setSwipedId(shownId.current), []);
-  const onClose = useCallback(() => setSwipedId(null), []);
-
-  useLayoutEffect(() => {
-    shownId.current = id;
-    if (swipedId === null || swiped) return;
-    row.current?.reset();
-    onClose();
-  }, [id, swipedId, swiped, onClose]);
-
-  const renderActions = () => (
+  const { actions, swiped } = use(ContentContext);
+  return (
     <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
       {swiped &&
         actions.map(({ label, icon, destructive, onPress }) => (
@@ -49,7 +56,7 @@ export function SwipeRow({ id, actions, children }: SwipeRowProps) {
             key={label}
             style={[styles.action, destructive && styles.destructive]}
             onPress={() => {
-              row.current?.close();
+              close();
               onPress();
             }}
           >
@@ -61,20 +68,46 @@ export function SwipeRow({ id, actions, children }: SwipeRowProps) {
         ))}
     </View>
   );
+}
 
-  return (
-    <Swipeable
-      ref={row}
-      enabled={actions.length > 0}
-      overshootRight={false}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={onDrag}
-      onSwipeableClose={onClose}
-      childrenContainerStyle={styles.face}
-    >
-      {children((onPress) => () => !swiped && onPress())}
-    </Swipeable>
+const renderActions: SwipeableProps['renderRightActions'] = (_progress, _drag, { close }) => (
+  <Actions close={close} />
+);
+
+export function SwipeRow({ id, actions, children }: SwipeRowProps) {
+  const styles = useStyles();
+  const row = useRef<SwipeableMethods>(null);
+  const [swipedId, setSwipedId] = useState<string | null>(null);
+  const swiped = swipedId === id;
+  const shownId = useRef(id);
+
+  useLayoutEffect(() => {
+    shownId.current = id;
+    if (swipedId === null || swiped) return;
+    row.current?.reset();
+    setSwipedId(null);
+  }, [id, swipedId, swiped]);
+
+  const enabled = actions.length > 0;
+  const swipeable = useMemo(
+    () => (
+      <Swipeable
+        ref={row}
+        enabled={enabled}
+        overshootRight={false}
+        renderRightActions={renderActions}
+        onSwipeableOpenStartDrag={() => setSwipedId(shownId.current)}
+        onSwipeableClose={() => setSwipedId(null)}
+        childrenContainerStyle={styles.face}
+      >
+        <Face />
+      </Swipeable>
+    ),
+    [enabled, styles],
   );
+
+  const face = children((onPress) => () => !swiped && onPress());
+  return <ContentContext value={{ face, actions, swiped }}>{swipeable}</ContentContext>;
 }
 
 const useStyles = themedStyles(({ colors }) => ({

@@ -1,4 +1,3 @@
-import { problemText } from '@/src/hooks/common/useSchemaForm';
 import type { EntryForm } from '@/src/hooks/entry/useEntryForm';
 import { BudgetHint } from '../budgets/BudgetHint';
 import { FieldError, VStack } from '../common';
@@ -15,7 +14,7 @@ export function EntryAmount({ form }: { form: EntryForm }) {
         <KindChip kind={draft.kind} onChange={(kind) => fill({ kind })} />
         <CurrencyChip value={currency} onChange={(next) => fill({ currency: next })} />
       </TypedAmount>
-      <FieldError message={problemText(form.errors.amount)} />
+      <FieldError message={form.problems.amount} />
       <ConversionLine conversion={form.conversion} />
       <BudgetHint
         ledger={form.ledger}

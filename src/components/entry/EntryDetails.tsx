@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { MAX_NOTE_LENGTH, MAX_PAYEE_LENGTH } from '@/domain/ledger/entry';
 import { useDayName } from '@/src/hooks/common/useFormat';
-import { problemText } from '@/src/hooks/common/useSchemaForm';
 import type { EntryForm } from '@/src/hooks/entry/useEntryForm';
 import { Button, Card, DateSheet, Divider, HStack, Icon, Input } from '../common';
 import { SharingFields } from '../household/SharingFields';
@@ -11,7 +10,7 @@ import { PayeeSuggestions } from './PayeeSuggestions';
 import { Recognised } from './Recognised';
 
 export function EntryDetails({
-  form: { draft, errors, ledger, couple, money, recognised, change, repeat },
+  form: { draft, problems, ledger, couple, money, recognised, change, repeat },
 }: {
   form: EntryForm;
 }) {
@@ -82,7 +81,7 @@ export function EntryDetails({
             money={money}
             paidBy={draft.paidBy}
             split={draft.split}
-            error={problemText(errors.split)}
+            error={problems.split}
             onChange={change}
           />
         </>

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { budgetMonthRange } from '@/domain/ledger/budgetMonth';
 import type { Ledger } from '@/domain/ledger/ledger';
-import type { Month } from '@/domain/values/day';
+import { addMonths, type Month } from '@/domain/values/day';
 import { GUTTER } from '@/src/constants/theme';
 import { useBudgetMonth } from '@/src/hooks/ledger/useBudgetMonth';
 import { useCategories } from '@/src/hooks/ledger/useCategories';
@@ -42,8 +41,14 @@ export function LedgerBrowser({ ledger, firstMonth }: { ledger: Ledger; firstMon
     query,
   });
 
+  function pickMonth() {
+    setPickingMonth(true);
+    // The likeliest choices are read while the sheet opens.
+    for (const step of [-1, 1]) void prepare(addMonths(month, step));
+  }
+
   async function showMonth(next: Month) {
-    await prepare(budgetMonthRange(next, ledger));
+    await prepare(next);
     setMonth(next);
     setPickingMonth(false);
   }
@@ -78,7 +83,7 @@ export function LedgerBrowser({ ledger, firstMonth }: { ledger: Ledger; firstMon
               aria-label={t('ledger.chosenMonth', { month: name })}
               icon="calendar-clear-outline"
               menu
-              onPress={() => setPickingMonth(true)}
+              onPress={pickMonth}
             />
           )}
           <Chip

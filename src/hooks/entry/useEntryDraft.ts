@@ -8,7 +8,7 @@ import { entryFormSchema, type EntryDraft, type Prefill } from '@/domain/ledger/
 import type { Ledger } from '@/domain/ledger/ledger';
 import { fitToCurrency } from '@/domain/values/keypad';
 import { toTypedAmount } from '@/domain/values/typedAmount';
-import { useSchemaForm } from '../common/useSchemaForm';
+import { useProblem, useSchemaForm } from '../common/useSchemaForm';
 import { useLedger } from '../ledger/useLedgers';
 import { useDrafting } from './useDrafting';
 import type { EntrySource } from './useEntrySource';
@@ -80,7 +80,7 @@ export function useEntryDraft(source: EntrySource) {
     ledger,
     currency,
     couple: ledger.kind === 'household' ? drafting.couple : null,
-    errors: form.formState.errors,
+    problems: { amount: useProblem(form, 'amount'), split: useProblem(form, 'split') },
     changed: form.formState.isDirty || chosenCurrency !== start.currency,
     /** Nothing but the ledger has been chosen. */
     blank: currency === ledger.currency && isSame(draft, drafting.newDraft(ledger, {})),

@@ -9,7 +9,7 @@ import { useReceiptPhoto } from '../capture/useReceiptPhoto';
 import type { Scan } from '../capture/useScanner';
 import { feedback } from '../common/feedback';
 import { haptics } from '../common/haptics';
-import { useAction } from '../common/useAction';
+import { useInstantAction } from '../common/useAction';
 import { useLeaveGuard } from '../common/useLeaveGuard';
 import { useConversion } from '../fx/useConversion';
 import { useCurrentLedger, useLedger } from '../ledger/useLedgers';
@@ -40,7 +40,7 @@ export function useEntryForm(source: EntrySource) {
   const [toShare, setToShare] = useState<EntryFields | null>(null);
   const guard = useLeaveGuard((changed && !blank) || conversion.changed || photo.changed);
 
-  const save = useAction(async (store: () => Promise<boolean>) => {
+  const save = useInstantAction(async (store: () => Promise<boolean>) => {
     setToShare(null);
     if (!(await store())) return;
     source.onSaved?.();

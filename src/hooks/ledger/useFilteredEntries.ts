@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
+import { budgetMonthRange } from '@/domain/ledger/budgetMonth';
 import { newestFirst } from '@/domain/ledger/entry';
 import type { Ledger } from '@/domain/ledger/ledger';
 import { entryMatcher } from '@/domain/ledger/search';
-import { monthsOf, type DayRange } from '@/domain/values/day';
+import { monthsOf, type DayRange, type Month } from '@/domain/values/day';
 import { useFormat } from '../common/useFormat';
 import { useCoverage } from '../records/useRecords';
 import { useSync } from '../session/useSession';
@@ -37,8 +38,9 @@ export function useFilteredEntries(ledger: Ledger, { range, categoryId, query }:
     loading,
     /** False while a new phone is still fetching older months. */
     complete: useCoverage(ledger.space, 'entries') === 'all',
-    /** Reads some days before they are shown, so that the list never empties in between. */
-    prepare: (days: DayRange) => sync.read(ledger.space, 'entries', monthsOf(days)),
+    /** Reads a month before it is shown, so that the list never empties in between. */
+    prepare: (month: Month) =>
+      sync.read(ledger.space, 'entries', monthsOf(budgetMonthRange(month, ledger))),
     /** Starts reading every month, ahead of a search. */
     prepareSearch: () => void sync.read(ledger.space, 'entries'),
   };
