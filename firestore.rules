@@ -535,7 +535,7 @@ service cloud.firestore {
         && d.seat in ['a', 'b']
         && d.text is string && d.text.size() >= 1 && d.text.size() <= 240
         && (d.price == null || d.price is int && d.price >= 1 && d.price <= 9999999999999)
-        && d.order is int && d.order >= 0
+        && d.order is int && d.order >= 0 && d.order <= 1000000
         && d.date.matches('((19|20|21)[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|((19|20|21)(0[48]|[2468][048]|[13579][26])|2000)-02-29)');
     }
 
@@ -608,7 +608,7 @@ service cloud.firestore {
         && d.from.matches('p[0-9]{3}')
         && d.to.matches('p[0-9]{3}')
         && d.amount is int && d.amount >= 1 && d.amount <= 9999999999999
-        && d.sequence is int && d.sequence >= 1;
+        && d.sequence is int && d.sequence >= 0 && d.sequence <= 1000000;
     }
 
     function snapshotsShape(d) {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { otherCategoryId, type Category } from '../ledger/category';
 import { MAX_PAYEE_LENGTH, type EntryKind } from '../ledger/entry';
+import { positionSchema } from '../values/position';
 import { compareText, fold, idSchema, nameSchema, requiredText } from '../values/text';
 import { categoryCalled, counterpartIn } from './categoryNames';
 
@@ -9,7 +10,7 @@ export const merchantRuleSchema = z.strictObject({
   categoryId: idSchema,
   /** The category's name when the rule was saved, for when it has been renamed or is gone. */
   categoryName: nameSchema,
-  order: z.int().min(0).max(1_000_000),
+  order: positionSchema,
 });
 export type MerchantRule = z.infer<typeof merchantRuleSchema> & { id: string };
 

@@ -5,6 +5,7 @@ import { versionOf, type Stored } from '../records/envelope';
 import { daySchema } from '../values/day';
 import { groupBy } from '../values/lists';
 import { positiveAmountSchema, sumOf, type Amount } from '../values/money';
+import { positionSchema } from '../values/position';
 import { compareText, idSchema, requiredText } from '../values/text';
 import { optionalAmountField, type DecimalMark } from '../values/typedAmount';
 
@@ -17,7 +18,7 @@ export const listItemSchema = z.strictObject({
   /** In the household's currency. */
   price: positiveAmountSchema.nullable(),
   /** One more than the last item's, since the two phones' clocks may disagree. */
-  order: z.int().min(0),
+  order: positionSchema,
   /** The day it was added. It files the item by month, so years of lists don't slow a launch. */
   date: daySchema,
 });

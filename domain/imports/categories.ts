@@ -9,6 +9,7 @@ import {
   type Category,
 } from '../ledger/category';
 import { groupBy } from '../values/lists';
+import { positionAfter } from '../values/position';
 import { fold } from '../values/text';
 
 export const MAX_NEW_CATEGORIES = 50;
@@ -39,7 +40,7 @@ export function fileRows(rows: readonly Row[], { ledgerId, categories, rules, ne
   }
 
   const last = indexCategories(categories, ledgerId).list.at(-1);
-  const firstOrder = (last?.order ?? 0) + 1;
+  const orderOfNew = (index: number) => positionAfter([last?.order ?? 0], index + 1);
   const created = missing
     .sort((a, b) => b.uses.length - a.uses.length)
     .slice(0, MAX_NEW_CATEGORIES)
@@ -51,7 +52,7 @@ export function fileRows(rows: readonly Row[], { ledgerId, categories, rules, ne
         name,
         icon: namesake?.icon ?? 'pricetag',
         hue: namesake?.hue ?? HUES[index % HUES.length] ?? 'slate',
-        order: firstOrder + index,
+        order: orderOfNew(index),
         forIncome: uses.every(({ kind }) => kind === 'income'),
         mergedInto: null,
       };
@@ -65,7 +66,7 @@ export function fileRows(rows: readonly Row[], { ledgerId, categories, rules, ne
     /** "Other", when it has to move to stay last. */
     moved:
       last?.id === other && created.length > 0
-        ? [{ ...last, order: firstOrder + created.length }]
+        ? [{ ...last, order: orderOfNew(created.length) }]
         : [],
     /** How many names are past the limit. */
     leftOut: missing.length - created.length,

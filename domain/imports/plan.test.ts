@@ -35,6 +35,13 @@ function plan(file: string, target = {}, destination = {}) {
 }
 
 describe('categories', () => {
+  test('can be made after one that has the last position there is', () => {
+    const categories = starterCategories('personal', 'personal', words.starters);
+    categories[0].order = categorySchema.shape.order.maxValue;
+    const made = plan(lines('Date,Amount,Category', '2027-03-01,-2,Pets'), { categories });
+    expect(made.categories.created).toHaveLength(1);
+  });
+
   test('are found by name, made when missing, and left to merchant rules when not given', () => {
     const { entries, categories } = plan(
       lines(

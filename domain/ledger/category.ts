@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { positionSchema } from '../values/position';
 import { compareText, idSchema, nameSchema } from '../values/text';
 
 export const HUES = ['blue', 'green', 'coral', 'amber', 'teal', 'violet', 'pink', 'slate'] as const;
@@ -10,7 +11,7 @@ export const categorySchema = z.strictObject({
   /** An Ionicons name. */
   icon: z.string().regex(/^[a-z0-9-]{1,40}$/),
   hue: z.enum(HUES),
-  order: z.int().min(0).max(1_000_000),
+  order: positionSchema,
   forIncome: z.boolean(),
   /** Set in place of deleting, so that no entry has to be rewritten. */
   mergedInto: idSchema.nullable(),

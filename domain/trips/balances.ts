@@ -2,7 +2,8 @@ import { groupBy } from '../values/lists';
 import { sumOf, type Amount } from '../values/money';
 import { roundFine, toFine, type FineAmount } from './fineAmount';
 import { homeValueOf, valuePool, type Payment } from './pool';
-import type { PoolContribution, Repayment, TripExpense } from './records';
+import type { PaidMark, PoolContribution, TripExpense } from './records';
+import { distinctPayments } from './repayments';
 import { isPresent, type TripPlace } from './trip';
 
 type Expense = Payment & Pick<TripExpense, 'payer' | 'participants' | 'shares'>;
@@ -13,7 +14,7 @@ export interface TripBook {
   poolHolder: string;
   expenses: readonly Expense[];
   contributions: readonly (Payment & Pick<PoolContribution, 'from'>)[];
-  repayments: readonly Pick<Repayment, 'id' | 'from' | 'to' | 'amount' | 'sequence'>[];
+  repayments: readonly PaidMark[];
 }
 
 /** net = advanced + contributed − holds − share + remainder + repaid − received */
@@ -75,8 +76,9 @@ export function balancesOf({ places, poolHolder, expenses, contributions, repaym
         Number(b.exact - a.exact) ||
         (a.place.id < b.place.id ? -1 : 1),
     );
+  const payments = distinctPayments(repayments);
   const sent = (side: 'from' | 'to', placeId: string) =>
-    sumOf(repayments, (repayment) => (repayment[side] === placeId ? repayment.amount : 0));
+    sumOf(payments, (payment) => (payment[side] === placeId ? payment.amount : 0));
 
   const balances = accounts.map(({ place, exact, kept, ...paid }): Balance => {
     const rounded = roundFine(exact);

@@ -3,6 +3,7 @@ import type { Stored } from '../records/envelope';
 import { convertedSchema } from '../values/conversion';
 import { daySchema } from '../values/day';
 import { positiveAmountSchema, sumOf, unsignedAmountSchema } from '../values/money';
+import { positionSchema } from '../values/position';
 import { compareText, optionalText } from '../values/text';
 import { MAX_TRIP_PEOPLE, placeIdSchema } from './trip';
 
@@ -56,7 +57,13 @@ export const repaymentSchema = z
     /** In the trip's currency. */
     amount: positiveAmountSchema,
     /** One more than any its author had seen, which orders repayments whatever the clocks say. */
-    sequence: z.int().min(1),
+    sequence: positionSchema,
   })
   .refine(({ from, to }) => from !== to);
 export type Repayment = Stored<z.infer<typeof repaymentSchema>>;
+
+/** One person's word that a transfer was paid. */
+export type PaidMark = Pick<Repayment, 'id' | 'from' | 'to' | 'amount' | 'sequence'>;
+
+export const earliestMarkFirst = (a: PaidMark, b: PaidMark): number =>
+  a.sequence - b.sequence || compareText(a.id, b.id);

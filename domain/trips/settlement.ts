@@ -1,14 +1,15 @@
 import { sumOf } from '../values/money';
-import { compareText } from '../values/text';
-import type { TripBook } from './balances';
+import { earliestMarkFirst, type PaidMark } from './records';
 import { fewestTransfers, type Net, type Transfer } from './transfers';
 
-type Repayments = TripBook['repayments'];
+type Repayments = readonly PaidMark[];
 
 interface PlannedTransfer extends Transfer {
   /** The repayment that paid it. */
   repaymentId: string | null;
 }
+
+export const transferKey = ({ from, to, amount }: Transfer): string => `${from}_${to}_${amount}`;
 
 /** The plan as it was before some repayments, if each of them is one of its transfers. */
 function planPaidBy(repayments: Repayments, nets: readonly Net[]): PlannedTransfer[] | null {
@@ -33,9 +34,7 @@ function planPaidBy(repayments: Repayments, nets: readonly Net[]): PlannedTransf
  */
 export function planOf(nets: readonly Net[], repayments: Repayments): PlannedTransfer[] {
   const netOf = new Map(nets.map(({ placeId, net }) => [placeId, net]));
-  const newestFirst = [...repayments].sort(
-    (a, b) => b.sequence - a.sequence || compareText(b.id, a.id),
-  );
+  const newestFirst = [...repayments].sort(earliestMarkFirst).reverse();
   // Following a plan never takes anyone past zero, which rules out most stale plans unsearched.
   const overshot = newestFirst.findIndex(
     ({ from, to }) => (netOf.get(from) ?? 0) > 0 || (netOf.get(to) ?? 0) < 0,
@@ -48,18 +47,5 @@ export function planOf(nets: readonly Net[], repayments: Repayments): PlannedTra
     const plan = planPaidBy(candidates, nets);
     if (plan) return plan;
     candidates.pop();
-  }
-}
-
-export const transferKey = ({ from, to, amount }: Transfer): string => `${from}_${to}_${amount}`;
-
-/**
- * Payer and payee may both mark one transfer paid, each without signal. Both derive this id, so it
- * is recorded once.
- */
-export function repaymentIdFor(transfer: Transfer, isUsed: (id: string) => boolean): string {
-  for (let count = 1; ; count++) {
-    const id = `${transferKey(transfer)}_${count}`;
-    if (!isUsed(id)) return id;
   }
 }

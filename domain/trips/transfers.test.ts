@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { sumOf } from '../values/money';
-import { planOf, repaymentIdFor, transferKey } from './settlement';
+import { distinctPayments, markFor } from './repayments';
+import { planOf, transferKey } from './settlement';
 import { fewestTransfers } from './transfers';
 import { placeIdAt } from './trip';
 
@@ -97,11 +98,9 @@ it('keeps the rest of the plan as transfers are paid in any order, after any ear
   );
 });
 
-it('gives a second, identical repayment an id of its own', () => {
+it('counts two marks made apart as one payment, and a second made in sight of them as another', () => {
   const transfer = { from: 'p001', to: 'p002', amount: 500 };
-  const first = repaymentIdFor(transfer, () => false);
-  expect([first, repaymentIdFor(transfer, (id) => id === first)]).toEqual([
-    'p001_p002_500_1',
-    'p001_p002_500_2',
-  ]);
+  const apart = [markFor(transfer, [], 'payee'), markFor(transfer, [], 'payer')];
+  const second = markFor(transfer, apart, 'again');
+  expect(distinctPayments([second, ...apart])).toEqual([apart[0], second]);
 });

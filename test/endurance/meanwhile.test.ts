@@ -1,18 +1,22 @@
 import { entryFields } from '@/dev/seed/entryFields';
 import { addCouple, addPerson } from '@/dev/seed/people';
 import { addRules } from '@/dev/seed/planning';
-import { changeRecord } from '@/dev/seed/records';
+import { addRecords, changeRecord } from '@/dev/seed/records';
 import { ruleFields } from '@/dev/seed/ruleFields';
 import { server, serverAt } from '@/dev/seed/server';
+import { addTrip } from '@/dev/seed/trips';
 import { manageLedgerCall } from '@/domain/ledger/calls';
 import { isLive } from '@/domain/records/envelope';
 import { catchUpCall } from '@/domain/recurring/calls';
 import { Refusal } from '@/domain/server/refusal';
+import { repaymentSchema } from '@/domain/trips/records';
+import { markFor } from '@/domain/trips/repayments';
 import { dayAt } from '@/domain/values/day';
 import { converterFor } from '@/functions/src/fx/rates';
 import { records, transact } from '@/functions/src/platform/records';
 import { postDue } from '@/src/hooks/recurring/postDue';
 import { adjusting, saving } from '@/src/sync/changes';
+import { netsOf } from '../functions/tripSupport';
 import { addDevice, eventually } from './device';
 
 // What a phone does offline, against what others do meanwhile.
@@ -163,4 +167,27 @@ it('values what was queued anew when the empty ledger has changed its currency',
   expect(await sync.read(space, 'entries')).toMatchObject([fromDollars, fromEuros]);
   expect(await onServer(space, 'recurringRules')).toMatchObject([fromEuros]);
   expect(await onServer(space, 'budgets')).toEqual([]);
+});
+
+it('counts a transfer marked paid offline once, whatever another member did with it', async () => {
+  const [ana, ben] = await Promise.all([addPerson('Ana'), addPerson('Ben')]);
+  const trip = await addTrip(ana, { members: [ben], guests: ['Cleo', 'Dev'] });
+  const { space } = trip;
+  await trip.spend([{ amount: '40', payer: 'Ana' }]);
+  const [undone, kept, earlier] = ['Ben', 'Cleo', 'Dev'].map((name) => ({
+    from: trip.placeOf(name),
+    to: trip.placeOf('Ana'),
+    amount: 1000,
+  }));
+  const sequence = repaymentSchema.shape.sequence.maxValue;
+  const seen = await addRecords(ana, space, 'repayments', [{ ...earlier, sequence }]);
+  const sync = await offlineOnceItHas(ben, space, 'repayments');
+  const marksBy = (who: string) =>
+    [undone, kept].map((each) => markFor(each, seen, who + each.from));
+
+  await sync.commit(marksBy('ben').map((mark) => saving(space, 'repayments', mark.id, mark)));
+  const [hers] = await addRecords(ana, space, 'repayments', marksBy('ana'));
+  await transact(async (all) => records(space, 'repayments').remove(all, hers, Date.now()));
+  await reconnect(sync);
+  expect(await netsOf(trip)).toEqual([0, 0, 0, 0]);
 });

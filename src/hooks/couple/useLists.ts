@@ -5,6 +5,7 @@ import { linesOf, type ListItem, type ListLine, type Tick } from '@/domain/coupl
 import { seatRecordId } from '@/domain/household/household';
 import { versionOf } from '@/domain/records/envelope';
 import type { Space } from '@/domain/records/space';
+import { positionAfter } from '@/domain/values/position';
 import { deleting, saving } from '@/src/sync/changes';
 import { feedback } from '../common/feedback';
 import { haptics } from '../common/haptics';
@@ -71,7 +72,7 @@ export function useListActions(couple: Couple) {
   return {
     save,
     add(list: ListItem['list'], words: ItemWords, below: readonly ListLine[]) {
-      const order = below.reduce((next, { item }) => Math.max(next, item.order + 1), 0);
+      const order = positionAfter(below.map(({ item }) => item.order));
       const item = { ...words, list, seat, order, date: today };
       return sync.commit(saving(space, 'listItems', uuid(), item));
     },

@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { planOf, repaymentIdFor } from '@/domain/trips/settlement';
+import { v4 as uuid } from 'uuid';
+import { markFor } from '@/domain/trips/repayments';
+import { planOf } from '@/domain/trips/settlement';
 import type { Transfer } from '@/domain/trips/transfers';
-import { creating, deleting } from '@/src/sync/changes';
+import { deleting, saving } from '@/src/sync/changes';
 import { feedback } from '../common/feedback';
 import { useAction } from '../common/useAction';
 import { useSync } from '../session/useSession';
@@ -20,11 +22,9 @@ export function useMarkPaid({ space, repayments }: TripView, onDone?: () => void
   const { t } = useTranslation();
   const sync = useSync();
   return useAction(
-    async ({ from, to, amount }: Transfer) => {
-      const transfer = { from, to, amount };
-      const id = repaymentIdFor(transfer, (tried) => !!sync.find(space, 'repayments', tried));
-      const sequence = repayments.reduce((last, paid) => Math.max(last, paid.sequence), 0) + 1;
-      await sync.commit(creating(space, 'repayments', id, { ...transfer, sequence }));
+    async (transfer: Transfer) => {
+      const { id, ...mark } = markFor(transfer, repayments, uuid());
+      await sync.commit(saving(space, 'repayments', id, mark));
       onDone?.();
       feedback.undoable(t('trips.settlement.marked'), () =>
         sync.commit(deleting(space, 'repayments', id)),

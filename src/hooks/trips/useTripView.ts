@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { shallow } from 'zustand/shallow';
 import { tripSpace } from '@/domain/records/space';
 import { balancesOf, type TripBook, type TripSums } from '@/domain/trips/balances';
+import { distinctPayments } from '@/domain/trips/repayments';
 import type { Trip } from '@/domain/trips/trip';
 import { useCoverage, useRecords } from '../records/useRecords';
 import { useTripPeople } from './useTripPeople';
@@ -39,7 +40,7 @@ export function useTripView(trip: Trip) {
       space,
       expenses,
       contributions,
-      repayments,
+      repayments: distinctPayments(repayments),
       /** Until every record has arrived, the sums would be wrong. */
       complete,
       ...people,
