@@ -5,7 +5,7 @@ import type { Envelope, Stored } from './envelope';
 export type Group = Envelope & { status: string; epoch: number };
 
 /** Nothing in it changes any more, so no device needs to listen. */
-export const isClosed = ({ status }: Group): boolean => status === 'ended' || status === 'archived';
+export const isClosed = ({ status }: Group): boolean => status !== 'active';
 
 /**
  * A former member is never sent the change that removed them, so their standing has to say it.

@@ -1,12 +1,17 @@
 import { mirroredIn, type Place } from '@/domain/records/collections';
 import { isClosed, type Group } from '@/domain/records/groups';
+import { kindOfSpace, type Space } from '@/domain/records/space';
 import { placeKey } from '@/src/store/recordStore';
 import { Follower, type FollowerContext } from './follower';
-import { forgetLeftTrips, membershipsOf } from './memberships';
+import { busiestTrip, forgetLeftTrips, membershipsOf } from './memberships';
 
-/** Follows every place that the account belongs to, and forgets those it has left. */
+/**
+ * Mirrors every place that the account belongs to, and forgets those it has left. Trips add up over
+ * the years, so it goes on listening only to the busiest and to any that is on screen.
+ */
 export class Followers {
   private readonly running = new Map<string, Follower>();
+  private readonly onScreen: Space[] = [];
   private active = false;
 
   constructor(
@@ -30,15 +35,29 @@ export class Followers {
     for (const key of this.running.keys()) this.unfollow(key);
   }
 
+  /** Until the result is called. */
+  keepFresh(space: Space): () => void {
+    this.onScreen.push(space);
+    this.update();
+    return () => {
+      this.onScreen.splice(this.onScreen.indexOf(space), 1);
+      // One screen of a trip often gives way to another, which should not start the listeners again.
+      queueMicrotask(() => this.update());
+    };
+  }
+
   update() {
     if (!this.active) return;
     const { mirror } = this.context;
     const held = new Set<string>();
+    const wanted = [busiestTrip(mirror), ...this.onScreen];
 
     for (const { space, group } of membershipsOf(mirror, this.userId)) {
+      const isUnwanted = kindOfSpace(space) === 'trips' && !wanted.includes(space);
+      const mayRest = group && (isClosed(group) || isUnwanted);
       for (const place of mirroredIn(space)) {
         held.add(placeKey(place));
-        if (group && this.hasReadToTheEnd(place, group)) this.unfollow(placeKey(place));
+        if (mayRest && this.hasReadToTheEnd(place, group)) this.unfollow(placeKey(place));
         else this.follow(place, group?.epoch ?? 0);
       }
     }
@@ -57,10 +76,7 @@ export class Followers {
   private hasReadToTheEnd(place: Place, group: Group): boolean {
     const cursor = this.context.mirror.cursors.get(place);
     return (
-      isClosed(group) &&
-      cursor?.epoch === group.epoch &&
-      cursor.coverage === 'all' &&
-      cursor.since > group.syncedAt
+      cursor?.epoch === group.epoch && cursor.coverage === 'all' && cursor.since > group.syncedAt
     );
   }
 

@@ -1,7 +1,7 @@
 import { mirroredIn, type Place, type RecordOf } from '@/domain/records/collections';
 import { isLive, ONLY } from '@/domain/records/envelope';
-import { hasLeftTrip, type Group } from '@/domain/records/groups';
-import { ROOT, userSpace, type Space } from '@/domain/records/space';
+import { hasLeftTrip, isClosed, type Group } from '@/domain/records/groups';
+import { ROOT, tripSpace, userSpace, type Space } from '@/domain/records/space';
 import { shardKey } from '@/src/store/recordStore';
 import { traceOf } from './filing';
 import type { Mirror } from './mirror';
@@ -27,6 +27,19 @@ export function membershipsOf(mirror: Mirror, userId: string): { space: Space; g
       .map((group) => ({ space: `${place.collection}/${group.id}` as Space, group })),
   );
   return [{ space: userSpace(userId) }, { space: ROOT }, ...shared];
+}
+
+/** The open trip on which something last happened: the one that is worth having fresh offline. */
+export function busiestTrip(mirror: Mirror): Space | undefined {
+  const open = groupsIn(mirror, TRIPS).filter((trip) => !isClosed(trip));
+  const changes = open.map(({ id, syncedAt }) => {
+    const space = tripSpace(id);
+    const records = mirroredIn(space).flatMap(
+      (place) => mirror.table(shardKey(place))?.all() ?? [],
+    );
+    return { space, last: records.reduce((last, each) => Math.max(last, each.syncedAt), syncedAt) };
+  });
+  return changes.sort((a, b) => b.last - a.last)[0]?.space;
 }
 
 /** The server sends a former member no tombstone, so the device makes its own. */

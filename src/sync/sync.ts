@@ -173,6 +173,11 @@ export class Sync {
     return this.loadedIn({ space, collection }).get(id) as RecordOf<Name> | undefined;
   }
 
+  /** For a screen that shows a trip. Call the result when it goes. */
+  keepFresh(space: Space) {
+    return this.followers.keepFresh(space);
+  }
+
   /** Resolves when the store passes a test, and rejects if the connection goes first. */
   until(isDone: (state: RecordState) => boolean): Promise<void> {
     return new Promise((resolve, reject) => {

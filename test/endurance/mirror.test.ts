@@ -1,6 +1,8 @@
 import { entryFields } from '@/dev/seed/entryFields';
 import { addCouple, addPerson } from '@/dev/seed/people';
+import { grantPlus } from '@/dev/seed/plus';
 import { addEntries, changeRecord } from '@/dev/seed/records';
+import { addTrip } from '@/dev/seed/trips';
 import { ONLY } from '@/domain/records/envelope';
 import { ROOT } from '@/domain/records/space';
 import { MINUTE } from '@/domain/values/duration';
@@ -41,13 +43,14 @@ function watched(remote: Remote) {
 }
 
 /** Opens a device until every cursor has passed all that is stored, and closes it. */
-async function catchUp(device, space) {
+async function catchUp(device, space, ...morePlaces: string[]) {
   const startedAt = Date.now();
   const { log, remote } = watched(device.remote);
   const sync = await device.open({ remote });
   await eventually(() => {
     const cursors = JSON.parse(device.storage.values.get(device.storage.keysWith('|cursors|')[0]));
-    expect(cursors).toHaveProperty([`${space}:entries`]);
+    for (const place of [`${space}:entries`, ...morePlaces])
+      expect(cursors).toHaveProperty([place]);
     expect(Object.values<any>(cursors).filter(({ since }) => since < startedAt)).toEqual([]);
   });
   await sync.close();
@@ -108,6 +111,33 @@ it('keeps a past household without listening to it', async () => {
   const { log, remote } = watched(device.remote);
   await holds(await device.open({ remote }), household.space, 1);
   expect(new Set(log.listeningTo)).toEqual(new Set([maya.space, ROOT]));
+});
+
+it('reopens for 54 reads however many trips there are, and freshens the one that is shown', async () => {
+  const { maya, household } = await addCouple();
+  await grantPlus(maya);
+  const [busy, quiet, settled] = [await addTrip(maya), await addTrip(maya), await addTrip(maya)];
+  const spend = (trip) => trip.spend([{ amount: '5', payer: 'Maya' }]);
+  for (const trip of [settled, quiet, busy]) await spend(trip);
+  await changeRecord(ROOT, 'trips', settled.id, { status: 'settled' });
+  const device = await addDevice(maya);
+  await catchUp(device, household.space, `${settled.space}:repayments`);
+
+  const { log, remote } = watched(device.remote);
+  const sync = await device.open({ remote });
+  const shows = ({ space }, count: number) =>
+    eventually(async () => expect(await sync.read(space, 'tripExpenses')).toHaveLength(count));
+  for (const trip of [settled, quiet, busy]) await shows(trip, 1);
+  await eventually(() => expect(log.answered).toBeGreaterThanOrEqual(log.listeningTo.length));
+  const lookUps = log.listeningTo.filter((space) => /^(households|trips)/.test(space));
+  expect(new Set(lookUps)).toEqual(new Set([household.space, busy.space]));
+  expect(log.listeningTo.length + lookUps.length + log.arrived.length).toBe(54);
+
+  await spend(quiet);
+  // The watched server's clock has put every cursor a minute ahead.
+  remote.listen = (place, _, listener) => device.remote.listen(place, { time: 0 }, listener);
+  sync.keepFresh(quiet.space);
+  await shows(quiet, 2);
 });
 
 it('drops what was removed for good once the epoch rises', async () => {

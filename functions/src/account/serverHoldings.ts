@@ -10,22 +10,17 @@ import { listPurchases } from '../plus/purchases';
 import { appleUserIdOf, findUser } from '../signIn/users';
 import { tripIdsNaming } from '../trips/accountChanges';
 import { householdsSeating } from './eraseFromHousehold';
-import { readStanding } from './standing';
 
-/** The collections that no phone mirrors, and all those of the trips that the person has left. */
+/** The collections that no phone mirrors, and those of trips, which a phone may not have kept up. */
 async function placesOffDevice(userId: string) {
-  const [{ tripIds: current }, tripIds, households] = await Promise.all([
-    readStanding(userId),
+  const [tripIds, households] = await Promise.all([
     tripIdsNaming(userId),
     householdsSeating(userId),
   ]);
-  const left = tripIds.filter((id) => !current.includes(id)).map(tripSpace);
-  const shared = [...households.map(({ id }) => householdSpace(id)), ...tripIds.map(tripSpace)];
-  return [userSpace(userId), ...shared]
+  const unmirrored = [userSpace(userId), ...households.map(({ id }) => householdSpace(id))]
     .flatMap(placesIn)
-    .filter(
-      ({ space, collection }) => left.includes(space) || collectionNamed(collection).unmirrored,
-    );
+    .filter(({ collection }) => collectionNamed(collection).unmirrored);
+  return [...unmirrored, ...tripIds.map(tripSpace).flatMap(placesIn)];
 }
 
 export const serverHoldings = callable(serverHoldingsCall, async (_, userId) => {

@@ -1,10 +1,11 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { shallow } from 'zustand/shallow';
 import { tripSpace } from '@/domain/records/space';
 import { balancesOf, type TripBook, type TripSums } from '@/domain/trips/balances';
 import { distinctPayments } from '@/domain/trips/repayments';
 import type { Trip } from '@/domain/trips/trip';
 import { useCoverage, useRecords } from '../records/useRecords';
+import { useSync } from '../session/useSession';
 import { useTripPeople } from './useTripPeople';
 
 type Records = Pick<TripBook, 'expenses' | 'contributions' | 'repayments'>;
@@ -22,7 +23,8 @@ function sumsOf(trip: Trip, records: Records): TripSums {
 
 /** A trip with its people, records and sums: what each of its screens starts from. */
 export function useTripView(trip: Trip) {
-  const space = tripSpace(trip.id);
+  const [sync, space] = [useSync(), tripSpace(trip.id)];
+  useEffect(() => sync.keepFresh(space), [sync, space]);
   const expenses = useRecords(space, 'tripExpenses');
   const contributions = useRecords(space, 'poolContributions');
   const repayments = useRecords(space, 'repayments');
