@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { settlementSchema } from '../household/balance';
+import type { Edit } from '../records/edit';
 import type { Stored } from '../records/envelope';
 import { instantSchema } from '../values/day';
 import { idSchema } from '../values/text';
@@ -33,3 +34,9 @@ export const rowIdOf = (importId: string, index: number): string =>
 
 export const isTakenBack = ({ status }: Import): boolean =>
   status === 'undoing' || status === 'undone';
+
+/** Not a person's own change to such a row, which has to outlast an undo that fails. */
+export const isRowOf =
+  (importId: string) =>
+  ({ yields, fields }: Edit): boolean =>
+    yields && 'importId' in fields && fields.importId === importId;

@@ -53,12 +53,16 @@ export class Outbox {
     return this.damagedPages.length > 0;
   }
 
+  all(): Queued[] {
+    return [...this.pages.values()].flat();
+  }
+
   waiting(): Queued[] {
-    return [...this.pages.values()].flat().filter(({ refusal }) => !refusal);
+    return this.all().filter(({ refusal }) => !refusal);
   }
 
   refused(): Queued[] {
-    return [...this.pages.values()].flat().filter(({ refusal }) => refusal);
+    return this.all().filter(({ refusal }) => refusal);
   }
 
   draftKeys(): string[] {

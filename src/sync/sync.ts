@@ -5,6 +5,7 @@ import {
   type Place,
   type RecordOf,
 } from '@/domain/records/collections';
+import type { Edit } from '@/domain/records/edit';
 import type { Envelope } from '@/domain/records/envelope';
 import type { Space } from '@/domain/records/space';
 import { Refusal } from '@/domain/server/refusal';
@@ -205,6 +206,12 @@ export class Sync {
 
   discard(editIds: readonly string[]) {
     return this.outbox.remove(this.refusedAmong(editIds));
+  }
+
+  /** Takes edits back, waiting or refused. One that is already on its way may still arrive. */
+  async withdraw(isUnwanted: (edit: Edit) => boolean) {
+    const unwanted = this.outbox.all().filter(({ edit }) => isUnwanted(edit));
+    if (unwanted.length > 0) await this.outbox.remove(unwanted);
   }
 
   discardDamaged() {

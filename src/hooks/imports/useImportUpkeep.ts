@@ -1,18 +1,20 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { manageImportCall } from '@/domain/imports/calls';
-import type { Import } from '@/domain/imports/record';
+import { isRowOf, isTakenBack, type Import } from '@/domain/imports/record';
 import { toRefusal } from '@/domain/server/refusal';
 import { useCaller } from '../common/useCaller';
 import { useRecordState } from '../records/useRecords';
-import { useImports } from './useImports';
+import { useSync } from '../session/useSession';
+import { useImports, useWithdrawnImportId } from './useImports';
 import { useSweepImport } from './useUndoImport';
 
 const RETRIES = 8;
 
 /** Whenever nothing is left to send, closes open imports and finishes any interrupted undo. */
 export function useImportUpkeep() {
-  const [call, imports, sweep] = [useCaller(), useImports(), useSweepImport()];
+  const [sync, call, imports, sweep] = [useSync(), useCaller(), useImports(), useSweepImport()];
+  const [withdrawnId] = useWithdrawnImportId();
   const unfinished = useMemo(
     () => imports.filter(({ status }) => status === 'open' || status === 'undoing'),
     [imports],
@@ -22,7 +24,9 @@ export function useImportUpkeep() {
   );
   const { mutate: finish } = useMutation({
     mutationFn: ({ id: importId, status }: Import): Promise<unknown> =>
-      status === 'open' ? call(manageImportCall, { action: 'close', importId }) : sweep(importId),
+      status === 'open' && importId !== withdrawnId
+        ? call(manageImportCall, { action: 'close', importId })
+        : sweep(importId),
     networkMode: 'always',
     retry: (failures, error) => failures < RETRIES && toRefusal(error).reason === 'offline',
   });
@@ -30,4 +34,9 @@ export function useImportUpkeep() {
   useEffect(() => {
     if (due) unfinished.forEach((each) => finish(each));
   }, [due, unfinished, finish]);
+
+  // Undone on another phone, every row left to send would be refused.
+  useEffect(() => {
+    for (const { id } of imports.filter(isTakenBack)) void sync.withdraw(isRowOf(id));
+  }, [sync, imports]);
 }

@@ -16,6 +16,9 @@ export function useImports(): Import[] {
 /** The last import whose rows this device queued. */
 export const useQueuedImportId = () => useLocalValue('queuedImport', importIdSchema);
 
+/** The last import that this device began to undo, which the server may not have heard yet. */
+export const useWithdrawnImportId = () => useLocalValue('withdrawnImport', importIdSchema);
+
 /** Null unless this device is sending an import's rows. */
 export function useImportProgress() {
   const [importId] = useQueuedImportId();

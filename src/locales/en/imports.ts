@@ -95,7 +95,6 @@ export const imports = {
     message:
       'Everything that came from {{name}} will be deleted, including entries you have edited since. Its categories stay.',
     confirm: 'Undo import',
-    waiting: 'The import will be undone once it has finished saving. Keep Twopurse open.',
     done: 'Import undone',
   },
   export: {
