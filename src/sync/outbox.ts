@@ -17,6 +17,9 @@ export interface Queued {
   refusal?: RefusalReason;
 }
 
+/** A record's unsent edits, oldest first, each with what screens show for it. */
+type Drafts = { item: Queued; record: Envelope }[];
+
 const isPage = (value: unknown): value is Queued[] =>
   Array.isArray(value) &&
   value.every((item: Partial<Queued> | null) => item?.edit && item.envelope);
@@ -27,7 +30,8 @@ const shardKeysOf = ({ edit, envelope }: Queued) => shardsOf(edit, envelope).map
 export class Outbox {
   /** Only what has reached storage, and so may be sent. */
   private readonly pages = new Map<string, Queued[]>();
-  private readonly drafts = new Map<string, Map<Queued, Envelope>>();
+  /** By shard key, then by record id. */
+  private readonly drafts = new Map<string, Map<string, Drafts>>();
   private readonly inTurn = createQueue();
   private lastPage = 0;
   private damagedPages: string[] = [];
@@ -69,9 +73,13 @@ export class Outbox {
     return [...this.drafts.keys()];
   }
 
-  /** Oldest first. A refused edit has no draft, so it never counts in a sum. */
+  /** The latest of each record. A refused edit has no draft, so it never counts in a sum. */
   draftsIn(key: string): Envelope[] {
-    return [...(this.drafts.get(key)?.values() ?? [])];
+    return [...(this.drafts.get(key)?.values() ?? [])].flatMap((each) => each.at(-1)?.record ?? []);
+  }
+
+  draftOf(key: string, id: string): Envelope | undefined {
+    return this.drafts.get(key)?.get(id)?.at(-1)?.record;
   }
 
   /** Shows the edits at once, and takes them all back if they cannot be stored. */
@@ -141,25 +149,27 @@ export class Outbox {
   }
 
   private show(items: Queued[]): string[] {
-    return this.eachShardOf(items, (drafts, item) =>
-      drafts.set(item, { ...item.edit.fields, ...item.envelope }),
-    );
+    return this.changeDrafts(items, (drafts, item) => [
+      ...drafts,
+      { item, record: { ...item.edit.fields, ...item.envelope } },
+    ]);
   }
 
   private hide(items: Queued[]): string[] {
-    return this.eachShardOf(items, (drafts, item) => drafts.delete(item));
+    return this.changeDrafts(items, (drafts, gone) => drafts.filter(({ item }) => item !== gone));
   }
 
-  private eachShardOf(
-    items: Queued[],
-    visit: (drafts: Map<Queued, Envelope>, item: Queued) => void,
-  ) {
+  /** Returns the keys of the shards that the items are in. */
+  private changeDrafts(items: Queued[], change: (drafts: Drafts, item: Queued) => Drafts) {
     const keys = new Set<string>();
     for (const item of items) {
+      const { recordId } = item.edit;
       for (const key of shardKeysOf(item)) {
-        const drafts = this.drafts.get(key) ?? new Map<Queued, Envelope>();
-        visit(drafts, item);
-        if (drafts.size > 0) this.drafts.set(key, drafts);
+        const inShard = this.drafts.get(key) ?? new Map<string, Drafts>();
+        const drafts = change(inShard.get(recordId) ?? [], item);
+        if (drafts.length > 0) inShard.set(recordId, drafts);
+        else inShard.delete(recordId);
+        if (inShard.size > 0) this.drafts.set(key, inShard);
         else this.drafts.delete(key);
         keys.add(key);
       }

@@ -1,10 +1,5 @@
 import { ledgerValuing } from '@/domain/ledger/revalue';
-import {
-  collectionNamed,
-  type CollectionName,
-  type Place,
-  type RecordOf,
-} from '@/domain/records/collections';
+import { collectionNamed, type CollectionName, type RecordOf } from '@/domain/records/collections';
 import type { Edit } from '@/domain/records/edit';
 import type { Envelope } from '@/domain/records/envelope';
 import type { Space } from '@/domain/records/space';
@@ -21,7 +16,7 @@ import {
 } from '@/src/store/recordStore';
 import { toQueued, type Change } from './changes';
 import { Cursors } from './cursors';
-import { isHomeOf, shardsOf } from './filing';
+import { shardsOf } from './filing';
 import { Followers } from './followers';
 import { LocalValues } from './localValues';
 import { Mirror } from './mirror';
@@ -30,7 +25,7 @@ import { Sender } from './sender';
 import { createServerClock } from './serverClock';
 import { hasSummary, ShardFiles } from './shardFiles';
 import { Shelf } from './shelf';
-import { View } from './view';
+import { View, type Finder } from './view';
 
 interface SyncOptions {
   userId: string;
@@ -137,17 +132,17 @@ export class Sync {
    */
   async commit(changes: Change | readonly Change[]) {
     const now = this.options.now();
-    const byPlace = new Map<string, Map<string, Envelope>>();
+    const places = new Map<string, { find: Finder; made: Map<string, Envelope> }>();
     const items = [changes].flat().flatMap((change) => {
-      const known = byPlace.get(placeKey(change)) ?? this.loadedIn(change);
-      byPlace.set(placeKey(change), known);
-      const item = toQueued(
-        this.withLedgerCurrency(change),
-        known.get(change.recordId),
-        this.userId,
-        now,
-      );
-      if (item) known.set(change.recordId, { ...item.edit.fields, ...item.envelope });
+      const [key, id] = [placeKey(change), change.recordId];
+      const place = places.get(key) ?? {
+        find: this.view.finderIn(change),
+        made: new Map<string, Envelope>(),
+      };
+      places.set(key, place);
+      const current = place.made.get(id) ?? place.find(id);
+      const item = toQueued(this.withLedgerCurrency(change), current, this.userId, now);
+      if (item) place.made.set(id, { ...item.edit.fields, ...item.envelope });
       return item ?? [];
     });
     if (items.length > 0) await this.enqueue(items);
@@ -171,7 +166,7 @@ export class Sync {
 
   /** One record among those loaded, deleted or not. Only a shared entry's tombstone has fields. */
   find<Name extends CollectionName>(space: Space, collection: Name, id: string) {
-    return this.loadedIn({ space, collection }).get(id) as RecordOf<Name> | undefined;
+    return this.view.finderIn({ space, collection })(id) as RecordOf<Name> | undefined;
   }
 
   /** For a screen that shows a trip. Call the result when it goes. */
@@ -235,18 +230,6 @@ export class Sync {
     const ledgers = this.mirror.table(shardKey({ space: change.space, collection: 'ledgers' }));
     const ledger = ledgerId && (ledgers?.get(ledgerId) as RecordOf<'ledgers'> | undefined);
     return ledger ? { ...change, ledgerCurrency: ledger.currency } : change;
-  }
-
-  private loadedIn(place: Place): Map<string, Envelope> {
-    const records = new Map<string, Envelope>();
-    for (const key of new Set([...this.mirror.keys(), ...this.outbox.draftKeys()])) {
-      if (!key.startsWith(`${placeKey(place)}:`)) continue;
-      const shard = shardFromKey(key);
-      for (const [id, record] of this.view.recordsIn(key)) {
-        if (isHomeOf(shard, record) || !records.has(id)) records.set(id, record);
-      }
-    }
-    return records;
   }
 
   private async readDevice() {

@@ -1,6 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Entry } from '@/domain/ledger/entry';
 import { summarize, type MonthSummary } from '@/domain/ledger/summary';
+import type { Place } from '@/domain/records/collections';
 import type { Envelope } from '@/domain/records/envelope';
 import { groupBy } from '@/domain/values/lists';
 import {
@@ -9,7 +10,7 @@ import {
   type RecordState,
   type RecordStore,
 } from '@/src/store/recordStore';
-import { isShownIn } from './filing';
+import { isHomeOf, isShownIn } from './filing';
 import type { Mirror } from './mirror';
 import type { Outbox } from './outbox';
 import { hasSummary } from './shardFiles';
@@ -17,6 +18,8 @@ import { hasSummary } from './shardFiles';
 /** Keeps the earlier value when nothing in it differs, so that no screen draws again. */
 const unlessSame = <Value>(earlier: Value | undefined, later: Value): Value =>
   earlier !== undefined && shallow(earlier, later) ? earlier : later;
+
+export type Finder = (id: string) => Envelope | undefined;
 
 /** Lays the outbox over the mirror and publishes the result to the store. */
 export class View {
@@ -26,10 +29,23 @@ export class View {
     private readonly outbox: Outbox,
   ) {}
 
-  /** Tombstones and the traces of re-dated records too. */
-  recordsIn(key: string): Map<string, Envelope> {
-    const records = [...(this.mirror.table(key)?.all() ?? []), ...this.outbox.draftsIn(key)];
-    return new Map(records.map((record) => [record.id, record]));
+  /** Looks records up by id among a place's loaded shards. It finds tombstones and traces too. */
+  finderIn(place: Place): Finder {
+    const shards = [...new Set([...this.mirror.keys(), ...this.outbox.draftKeys()])]
+      .filter((key) => key.startsWith(`${placeKey(place)}:`))
+      .map((key) => ({ key, shard: shardFromKey(key), table: this.mirror.table(key) }));
+    return (id) => {
+      let trace: Envelope | undefined;
+      let stored: Envelope | undefined;
+      for (const { key, shard, table } of shards) {
+        const draft = this.outbox.draftOf(key, id);
+        if (draft) return draft;
+        const record = table?.get(id);
+        if (record && isHomeOf(shard, record)) stored = record;
+        else trace ??= record;
+      }
+      return stored ?? trace;
+    };
   }
 
   /** `storedSummaries` stand for the months that are not loaded. */
@@ -73,7 +89,8 @@ export class View {
   private shownIn(key: string, earlier: readonly Envelope[] | undefined) {
     const shard = shardFromKey(key);
     const known = new Map(earlier?.map((record) => [record.id, record]));
-    const shown = [...this.recordsIn(key).values()]
+    const records = [...(this.mirror.table(key)?.all() ?? []), ...this.outbox.draftsIn(key)];
+    const shown = [...new Map(records.map((record) => [record.id, record])).values()]
       .filter((record) => isShownIn(shard, record))
       .map((record) => {
         const same = known.get(record.id);
