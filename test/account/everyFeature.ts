@@ -13,26 +13,43 @@ import { addEntries, addRecords, changeRecord } from '@/dev/seed/records';
 import { createServer, server } from '@/dev/seed/server';
 import { addTrip } from '@/dev/seed/trips';
 import { readMarkIdOf } from '@/domain/activity/event';
-import { editHouseholdCall, settleCall } from '@/domain/household/calls';
+import { manageGoalCall } from '@/domain/goals/calls';
+import {
+  changeMembershipCall,
+  editHouseholdCall,
+  settleCall,
+  undoSettlementCall,
+} from '@/domain/household/calls';
 import { manageImportCall } from '@/domain/imports/calls';
 import { createInviteCall, redeemInviteCall } from '@/domain/invites/calls';
+import { manageLedgerCall } from '@/domain/ledger/calls';
 import { categoryIdOf } from '@/domain/ledger/category';
-import { beginPurchaseCall, claimPurchaseCall } from '@/domain/plus/calls';
+import { beginPurchaseCall, claimPurchaseCall, setThemeCall } from '@/domain/plus/calls';
 import { fieldsOf, ONLY } from '@/domain/records/envelope';
+import { catchUpCall } from '@/domain/recurring/calls';
 import { APPLE_PROVIDER } from '@/domain/signIn/apple';
-import { changeSignInCall, requestCodeCall } from '@/domain/signIn/calls';
+import { changeSignInCall, requestCodeCall, verifyCodeCall } from '@/domain/signIn/calls';
 import { changeTripCall } from '@/domain/trips/calls';
 import { addDays, dayAt, monthOf } from '@/domain/values/day';
+import { MINUTE } from '@/domain/values/duration';
 import { checkBudgets } from '@/functions/src/budgets/checkBudgets';
 import { logEntryWrite, logSupersededEdit } from '@/functions/src/entries/logEntry';
 import { records, transact } from '@/functions/src/platform/records';
+import { hurriedServer } from '../functions/support';
 
 const date = dayAt(Date.now());
 
+async function liveWithAndLeave(maya: Person, former: Person) {
+  const household = await link(former, maya);
+  await addEntries(maya, household, [{ cost: '4', payee: maya.name }]);
+  await server.call(maya, changeMembershipCall, { householdId: household.id, action: 'unlink' });
+}
+
 /** Maya's name here is a word found nowhere else, and it is in everything that she types. */
-export async function addTraceableCouple() {
+export async function addTraceableCouple({ formerPartner }: { formerPartner?: Person } = {}) {
   const word = `Zq${randomUUID().slice(0, 8)}`;
   const [maya, theo] = await Promise.all([addPerson(word), addPerson('Theo')]);
+  if (formerPartner) await liveWithAndLeave(maya, formerPartner);
   return { word, maya, theo, household: await link(maya, theo) };
 }
 type Traceable = Awaited<ReturnType<typeof addTraceableCouple>>;
@@ -62,17 +79,48 @@ export async function linkApple(person: Person): Promise<string> {
   return uid;
 }
 
-async function signInAndBuy({ maya }: Traceable) {
-  const mailless = createServer({ signIn: { ...devServices.signIn, sendMail: async () => {} } });
-  await mailless.call(null, requestCodeCall, { email: maya.email });
+/** She signs in with an old address, changes it to her own, and leaves a last code unused. */
+async function signInByCode({ word, maya }: Traceable) {
+  let [code, now] = ['', Date.now()];
+  const sendMail = async ({ text }) => void ([code] = text.match(/\d{6}/));
+  const mailing = createServer({
+    signIn: { ...devServices.signIn, sendMail },
+    now: () => (now += MINUTE),
+  });
+  async function proofFor(email: string) {
+    await mailing.call(null, requestCodeCall, { email });
+    return { email, code };
+  }
+  const old = await getAuth().updateUser(maya.id, {
+    email: `${word.toLowerCase()}@example.com`,
+    emailVerified: true,
+  });
+  await server.call(null, verifyCodeCall, await proofFor(old.email));
+  await server.call(maya, changeSignInCall, {
+    action: 'setEmail',
+    ...(await proofFor(maya.email)),
+  });
+  await proofFor(maya.email);
+}
+
+async function signInAndBuy(couple: Traceable) {
+  const { maya } = couple;
+  await signInByCode(couple);
   await Promise.allSettled([server.call(maya, redeemInviteCall, { code: '000000' })]);
   const { buyerToken } = await server.call(maya, beginPurchaseCall, { store: 'apple' });
   await server.call(maya, claimPurchaseCall, cannedReceipt('yearly', buyerToken));
+  await server.call(maya, setThemeCall, { theme: 'forest' });
   return [buyerToken, await linkApple(maya)];
 }
 
 async function keepPrivateBooks({ word, maya, household }: Traceable) {
   const own = (collection, fields) => addRecords(maya, maya.space, collection, [fields]);
+  const halfDeleted = await addSubLedger(maya, word);
+  await addEntries(maya, halfDeleted, [{ cost: '9', payee: word }]);
+  await hurriedServer().call(maya, manageLedgerCall, {
+    action: 'delete',
+    ledgerId: halfDeleted.id,
+  });
   await Promise.all([
     addEntries(maya, await addSubLedger(maya, word), [{ cost: '9', payee: word, note: word }]),
     addBudgets(maya, maya.personal, [{ limit: '50', category: 'bills' }]),
@@ -126,7 +174,10 @@ async function shareLedger({ word, maya, theo, household }: Traceable) {
     { ...entryFields(maya, household, { ...typed, cost: '99' }), entryId: kept.id },
   ]);
   const [his] = await addEntries(theo, household, [{ cost: '30', payee: 'Vet', category: 'pets' }]);
-  await addRules(maya, household, [{ cost: '5', payee: word, nextDate: addDays(date, 9) }]);
+  const [rule] = await addRules(maya, household, [
+    { cost: '5', payee: word, nextDate: date, paidBy: 'joint' },
+  ]);
+  await server.call(maya, catchUpCall, { householdId: id, ruleIds: [rule.id], through: date });
 
   await Promise.all(
     [...entries, his].map((entry) =>
@@ -135,10 +186,11 @@ async function shareLedger({ word, maya, theo, household }: Traceable) {
   );
   await logSupersededEdit(id, { ...lost, syncedAt: Date.now() });
   await checkBudgets(devServices, space, id);
-  await server.call(maya, settleCall, {
-    householdId: id,
-    balances: [{ month: '2001-01', owedToA: 1000 }],
-  });
+  const settling = { householdId: id, balances: [{ month: '2001-01', owedToA: 1000 }] };
+  const mistaken = await server.call(maya, settleCall, settling);
+  await server.call(maya, undoSettlementCall, { householdId: id, ...mistaken });
+  await server.call(maya, settleCall, settling);
+  await server.call(maya, changeMembershipCall, { householdId: id, action: 'consent' });
   return his.id;
 }
 
@@ -154,13 +206,19 @@ async function shareLife(couple: Traceable, entryId: string) {
     payee: word,
     message: word,
   };
+  const { status: _, ...details } = goalFields({ name: word });
   const [wish] = await addItems(couple, [{ list: 'wishlist', text: word }]);
   await Promise.all([
     addTick(household, wish),
     shared('reactions', { ...onEntry, emoji: '👍', note: word }),
     shared('fixes', { ...onEntry, suggestion, answer: null }),
     shared('countdowns', { seat: 'a', title: word, date, yearly: true, picture: 'rings' }),
-    shared('goals', { id: 'ours', ...goalFields({ name: word }) }),
+    server.call(maya, manageGoalCall, {
+      action: 'create',
+      householdId: household.id,
+      goalId: 'ours',
+      details,
+    }),
     shared('contributions', { goalId: 'ours', amount: 5000, date, note: word, seat: 'a' }),
     addRecords(theo, theo.space, 'giftNotes', [
       giftFields({ partnerIn: household.id, wishedIn: household.id, idea: word, price: 2500 }),
@@ -181,6 +239,10 @@ async function travel({ word, maya, theo }: Traceable) {
 
   const alone = await addTrip(maya, { name: word });
   await alone.spend([{ title: word, amount: '3', payer: word }]);
+
+  const archived = await addTrip(maya, { name: word, members: [theo] });
+  await archived.spend([{ title: word, amount: '6', payer: word }]);
+  await server.call(maya, changeTripCall, { tripId: archived.id, change: { action: 'archive' } });
 
   const left = await addTrip(theo, { name: 'Oslo', members: [maya] });
   await left.spend([{ title: word, amount: '8', payer: word, among: [word] }], maya);

@@ -64,12 +64,24 @@ const kindOf = (path: string) =>
   path.replace(/^(\w+)\/[^/]+$/, 'root/-/$1/-').replace(/\/[^/]+(\/\w+)\/[^/]+$/, '$1');
 const wordsIn = (content = '') => content.match(/(?<="stringValue":")[^"]*[A-Z][a-z][^"]*/g) ?? [];
 
+/** The first goes through a server with its own mailer, and the rest store nothing of a person. */
+const NOT_CALLED_HERE = ['requestCode', 'accountExists', 'fxRates', 'serverHoldings', 'serverTime'];
+
 it('leaves no trace of an account that used every feature, and every balance as it was', async () => {
-  const couple = await addTraceableCouple();
+  const calls = jest.spyOn(server, 'call');
+  const couple = await addTraceableCouple({ formerPartner: await addPerson('Sam') });
   const { maya, theo, household } = couple;
   await addHistory(couple);
   const { traces, trip, alone } = await tryEveryFeature(couple);
   traces.push(keyedHash(devServices.signIn, maya.email), alone.id);
+  const called = [
+    ...calls.mock.calls.map(([, { name }]) => name),
+    ...NOT_CALLED_HERE,
+    deleteAccountCall.name,
+  ];
+  const uncalled = Object.entries<any>(server.functions)
+    .filter(([name, { __endpoint }]) => __endpoint.callableTrigger && !called.includes(name))
+    .map(([name]) => name);
 
   const before = await wholeServer();
   const reached = before.filter(([path]) =>
@@ -82,7 +94,7 @@ it('leaves no trace of an account that used every feature, and every balance as 
       .filter(([kind, writer]) => !(writer === 'owner' ? written : used).has(`${kind}/${name}`))
       .map(([kind]) => `${kind}/${name}`),
   );
-  expect({ addToEveryFeature: unused }).toEqual({ addToEveryFeature: [] });
+  expect({ addToEveryFeature: [...unused, ...uncalled] }).toEqual({ addToEveryFeature: [] });
   expect(traces.filter((trace) => placesOf([trace], before).length === 0)).toEqual([]);
   const balances = await balancesOf(couple);
 
