@@ -59,6 +59,17 @@ export const deleting = (space: Space, collection: CollectionName, recordId: str
   manner: 'byHand',
 });
 
+/** The copy is named after the version that leaves, so two devices that both move it make one. */
+export const movingEntry = (
+  from: Space,
+  to: Space,
+  entry: Envelope,
+  fields: FieldsOf<'entries'>,
+): Change[] => [
+  saving(to, 'entries', versionOf(entry) ?? entry.id, fields),
+  deleting(from, 'entries', entry.id),
+];
+
 function checkedFields(change: Change, current: Envelope | undefined): object {
   if ((writerOf(change) ?? 'server') === 'server') throw new Refusal('notAllowed');
   if (!change.fields) return current && isLogged(change) ? fieldsOf(current) : {};

@@ -7,6 +7,7 @@ import { groupBy } from '@/domain/values/lists';
 import {
   placeKey,
   shardFromKey,
+  shardKey,
   type RecordState,
   type RecordStore,
 } from '@/src/store/recordStore';
@@ -23,6 +24,9 @@ export type Finder = (id: string) => Envelope | undefined;
 
 /** Lays the outbox over the mirror and publishes the result to the store. */
 export class View {
+  /** Shards that are keeping a record back for a draft in another, and must be told when it goes. */
+  private readonly deferring = new Set<string>();
+
   constructor(
     private readonly store: RecordStore,
     private readonly mirror: Mirror,
@@ -54,7 +58,8 @@ export class View {
     const shards = { ...state.shards };
     const summaries = new Map<string, MonthSummary | undefined>(storedSummaries);
 
-    for (const key of keys) {
+    for (const key of new Set([...keys, ...this.deferring])) {
+      this.deferring.delete(key);
       const shown = this.mirror.table(key) && this.shownIn(key, state.shards[key]);
       if (shown && shown === state.shards[key]) continue;
       if (shown) shards[key] = shown;
@@ -91,7 +96,7 @@ export class View {
     const known = new Map(earlier?.map((record) => [record.id, record]));
     const records = [...(this.mirror.table(key)?.all() ?? []), ...this.outbox.draftsIn(key)];
     const shown = [...new Map(records.map((record) => [record.id, record])).values()]
-      .filter((record) => isShownIn(shard, record))
+      .filter((record) => isShownIn(shard, record) && !this.defersToDraft(key, record))
       .map((record) => {
         const same = known.get(record.id);
         return same?.revision === record.revision && shallow(same.editIds, record.editIds)
@@ -99,6 +104,15 @@ export class View {
           : record;
       });
     return unlessSame(earlier, shown);
+  }
+
+  /** Re-dated by another device while an edit of it waits here, it would count in two months. */
+  private defersToDraft(key: string, { id, months }: Envelope): boolean {
+    if (months.length < 2 || this.outbox.draftOf(key, id)) return false;
+    const shard = shardFromKey(key);
+    const defers = months.some((month) => this.outbox.draftOf(shardKey({ ...shard, month }), id));
+    if (defers) this.deferring.add(key);
+    return defers;
   }
 
   private months(earlier: RecordState['months']): RecordState['months'] {

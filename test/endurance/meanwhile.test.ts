@@ -1,7 +1,7 @@
 import { entryFields } from '@/dev/seed/entryFields';
 import { addCouple, addPerson } from '@/dev/seed/people';
 import { addRules } from '@/dev/seed/planning';
-import { addRecords, changeRecord } from '@/dev/seed/records';
+import { addEntries, addRecords, changeRecord } from '@/dev/seed/records';
 import { ruleFields } from '@/dev/seed/ruleFields';
 import { server, serverAt } from '@/dev/seed/server';
 import { addTrip } from '@/dev/seed/trips';
@@ -15,7 +15,7 @@ import { dayAt } from '@/domain/values/day';
 import { converterFor } from '@/functions/src/fx/rates';
 import { records, transact } from '@/functions/src/platform/records';
 import { postDue } from '@/src/hooks/recurring/postDue';
-import { adjusting, saving } from '@/src/sync/changes';
+import { adjusting, movingEntry, saving } from '@/src/sync/changes';
 import { netsOf } from '../functions/tripSupport';
 import { addDevice, eventually } from './device';
 
@@ -190,4 +190,42 @@ it('counts a transfer marked paid offline once, whatever another member did with
   await transact(async (all) => records(space, 'repayments').remove(all, hers, Date.now()));
   await reconnect(sync);
   expect(await netsOf(trip)).toEqual([0, 0, 0, 0]);
+});
+
+it('counts an entry once while its edit waits and another device has moved it to another month', async () => {
+  const maya = await addPerson('Maya');
+  const { space } = maya;
+  const [entry] = await addEntries(maya, maya.personal, [{ cost: '5', date: '2020-03-10' }]);
+  const device = await addDevice(maya);
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const send = (place, edits) => released.then(() => device.remote.send(place, edits));
+  const sync = await device.open({
+    remote: { ...device.remote, send },
+    now: () => Date.now() - 1000,
+  });
+  await eventually(async () => expect(await sync.read(space, 'entries')).toHaveLength(1));
+
+  await sync.commit(saving(space, 'entries', entry.id, { ...entry, note: 'Earlier' }));
+  await changeRecord(space, 'entries', entry.id, { date: '2020-04-10' });
+  await eventually(() => expect(sync.store.getState().months[`${space}:entries`]).toHaveLength(2));
+  expect(await sync.read(space, 'entries')).toMatchObject([{ note: 'Earlier' }]);
+  release();
+  await reconnect(sync);
+  expect(await sync.read(space, 'entries')).toMatchObject([{ date: '2020-04-10' }]);
+});
+
+it('shares an entry once when two offline devices both move it to the household', async () => {
+  const { maya, household } = await addCouple();
+  const [entry] = await addEntries(maya, maya.personal, [{ cost: '5' }]);
+  const devices = await Promise.all(
+    [1, 2].map(() => offlineOnceItHas(maya, maya.space, 'entries')),
+  );
+  const shared = entryFields(maya, household, { cost: '5' });
+  for (const sync of devices) {
+    await sync.commit(movingEntry(maya.space, household.space, entry, shared));
+    await reconnect(sync);
+  }
+  expect(await onServer(maya.space, 'entries')).toEqual([]);
+  expect(await onServer(household.space, 'entries')).toHaveLength(1);
 });
