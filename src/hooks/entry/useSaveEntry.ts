@@ -4,7 +4,7 @@ import type { EntryFields } from '@/domain/ledger/entry';
 import type { Ledger } from '@/domain/ledger/ledger';
 import { ONLY } from '@/domain/records/envelope';
 import { dayAt } from '@/domain/values/day';
-import { adjusting, deleting, saving } from '@/src/sync/changes';
+import { adjusting, movingEntry, saving } from '@/src/sync/changes';
 import { OWN_STREAK } from '../ledger/useStreak';
 import { useOwnSpace, useSync } from '../session/useSession';
 
@@ -22,11 +22,13 @@ export function useSaveEntry() {
       return id;
     },
 
-    update: (id: string, from: Ledger, to: Ledger, fields: EntryFields) =>
-      sync.commit(
-        from.space === to.space
-          ? saving(to.space, 'entries', id, fields)
-          : [saving(to.space, 'entries', uuid(), fields), deleting(from.space, 'entries', id)],
-      ),
+    update(id: string, from: Ledger, to: Ledger, fields: EntryFields) {
+      const leaving = from.space !== to.space && sync.find(from.space, 'entries', id);
+      return sync.commit(
+        leaving
+          ? movingEntry(from.space, to.space, leaving, fields)
+          : saving(to.space, 'entries', id, fields),
+      );
+    },
   };
 }
