@@ -16,6 +16,7 @@ it('keeps what the server notes for deleting an account from that account too', 
   const { owner, household } = await addWorld();
   for (const path of [
     `deletions/${owner.id}`,
+    `removals/ledger:a:${owner.id}`,
     `appleGrants/${owner.id}`,
     `${household.space}/namings/a`,
   ]) {

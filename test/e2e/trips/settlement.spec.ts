@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import { publishRates } from '@/dev/seed/rates';
 import { addTrip } from '@/dev/seed/trips';
 import { dayAt } from '@/domain/values/day';
-import { addPerson, expect, records, test } from '../support';
+import { netsOf } from '../../functions/tripSupport';
+import { addPerson, expect, test } from '../support';
 import { at, chooseCurrency, draftExpense, expectPlan, expense, submit, tickBox } from './steps';
 
 test('acceptance 5: JPY 15,000 at a cached rate of 0.0067 is 100.50', async ({ openPhone }) => {
@@ -59,7 +60,7 @@ test('acceptance 6: a pool of 300 and an advance of 90 settle in two transfers',
     await anas.untilAllSent();
     await bens.goOnline();
     await bens.untilAllSent();
-    expect(await records(trip.space, 'repayments').list()).toHaveLength(1);
+    expect(await netsOf(trip)).toEqual([13_000, 0, -13_000]);
   });
 
   await tickBox(anas, /^Cleo pays/).click();
