@@ -8,6 +8,7 @@ import { connectToEmulators, signInAs } from './emulated';
 import { onPanelMessage } from './panel/bridge';
 import { portsAroundApp } from './ports';
 import { standIns } from './standIns';
+import { setFontScale } from './textSize';
 
 const firebase = connectToEmulators(
   portsAroundApp(Number(location.port)),
@@ -17,4 +18,5 @@ const firebase = connectToEmulators(
 start({ backend: createBackend(firebase), services: standIns });
 
 onPanelMessage('signInAs', (userId: string) => void signInAs(firebase, userId));
+onPanelMessage('fontScale', setFontScale);
 onPanelMessage('open', (link: string) => router.navigate(link));

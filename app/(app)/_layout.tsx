@@ -1,17 +1,19 @@
 import { Stack } from 'expo-router';
 import { Gate } from '@/src/components/shell/Gate';
 import { Upkeep } from '@/src/components/shell/Upkeep';
+import { useStackOptions } from '@/src/hooks/common/useStackOptions';
 
 // A screen opened by a link still has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function AppLayout() {
+  const rising = useStackOptions('slide_from_bottom');
   return (
     <Gate admits="ready">
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={useStackOptions()}>
         <Stack.Screen name="(tabs)" />
         {['entry', 'scan', 'upgrade'].map((name) => (
-          <Stack.Screen key={name} name={name} options={{ animation: 'slide_from_bottom' }} />
+          <Stack.Screen key={name} name={name} options={rising} />
         ))}
         {['add', 'undo'].map((name) => (
           <Stack.Screen key={name} name={name} options={{ animation: 'none' }} />

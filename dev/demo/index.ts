@@ -11,9 +11,9 @@ export interface Demo extends SeededCouple {
 }
 
 /** Runs each file in history/, in the order of their names. */
-export async function addHistory(couple: SeededCouple) {
+export async function addHistory(couple: SeededCouple, monthsBack = 6) {
   const today = dayAt(Date.now());
-  const months = monthsOf({ first: `${addMonths(monthOf(today), -6)}-01`, last: today });
+  const months = monthsOf({ first: `${addMonths(monthOf(today), -monthsBack)}-01`, last: today });
   const folder = path.join(__dirname, 'history');
   for (const file of readdirSync(folder).sort()) {
     const { add } = module.require(path.join(folder, file)) as { add(demo: Demo): Promise<void> };

@@ -28,6 +28,14 @@
         <button data-action="scan">Quick action: scan</button>
       </section>
       <section>
+        <h2>Text size</h2>
+        <select id="text-size" aria-label="The phone’s text size" autocomplete="off">
+          <option value="1">Default</option>
+          <option value="1.35">Large</option>
+          <option value="2">Largest</option>
+        </select>
+      </section>
+      <section>
         <h2>Screen lock</h2>
         <p>Another browser tab counts as time away from the app.</p>
         <select id="screen-lock" aria-label="The phone’s screen lock" autocomplete="off">

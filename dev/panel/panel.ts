@@ -12,6 +12,7 @@ const app = document.querySelector('#app') as HTMLIFrameElement;
 const airplane = document.querySelector('#airplane') as HTMLInputElement;
 const store = document.querySelector('#store') as HTMLSelectElement;
 const screenLock = document.querySelector('#screen-lock') as HTMLSelectElement;
+const textSize = document.querySelector('#text-size') as HTMLSelectElement;
 const refund = document.querySelector('#refund') as HTMLButtonElement;
 const tellApp = (topic: string, payload: unknown) =>
   app.contentWindow?.postMessage({ topic, payload }, appUrl);
@@ -20,9 +21,11 @@ app.src = appUrl;
 airplane.onchange = () => tellApp('airplaneMode', airplane.checked);
 store.onchange = () => tellApp('storeMood', store.value);
 screenLock.onchange = () => tellApp('screenLock', screenLock.value);
+textSize.onchange = () => tellApp('fontScale', Number(textSize.value));
 refund.onclick = () => tellApp('storeRefund', null);
 app.onload = () => {
-  for (const control of [airplane, store, screenLock]) control.dispatchEvent(new Event('change'));
+  for (const control of [airplane, store, screenLock, textSize])
+    control.dispatchEvent(new Event('change'));
 };
 for (const button of document.querySelectorAll<HTMLElement>('[data-user]')) {
   button.onclick = () => tellApp('signInAs', button.dataset.user);

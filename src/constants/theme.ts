@@ -63,3 +63,17 @@ export const TYPE = {
   hero: type(48, 56, 'bold', -1.6),
 };
 export type TypeVariant = keyof typeof TYPE;
+
+/** How far each size follows the system's text size. Larger type grows less, and stays larger. */
+export const MOST_SCALE: Record<TypeVariant, number> = {
+  caption: 2,
+  secondary: 2,
+  body: 2,
+  section: 1.8,
+  question: 1.7,
+  title: 1.5,
+  amount: 1.4,
+  hero: 1.2,
+};
+/** For text in a bar that never scrolls away, or in a cell of a grid. */
+export const CONFINED_SCALE = 1.4;

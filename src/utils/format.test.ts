@@ -22,6 +22,12 @@ it('trims only an amount that is whole, and never signs zero', () => {
   ]);
 });
 
+it('gives a day of another year its year, and keeps its weekday', () => {
+  expect(
+    ['2027-01-01', '2026-12-31'].map((day) => american.date(day, '2027-01-08', 'weekday')),
+  ).toEqual(['Friday, January 1', 'Thu, Dec 31, 2026']);
+});
+
 it('names days and months in the locale', () => {
   expect(german.day('2027-01-31')).toBe('31. Januar');
   expect(['2027-01', '2026-12'].map((month) => american.month(month, '2027-01-08'))).toEqual([

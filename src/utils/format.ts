@@ -12,6 +12,7 @@ export interface MoneyStyle {
 
 const DATE_STYLES = {
   weekday: { weekday: 'long', month: 'long', day: 'numeric' },
+  datedWeekday: { weekday: 'short', month: 'short', day: 'numeric', year: 'numeric' },
   shortWeekday: { weekday: 'short' },
   long: { month: 'long', day: 'numeric' },
   short: { month: 'short', day: 'numeric' },
@@ -19,9 +20,13 @@ const DATE_STYLES = {
   month: { month: 'long' },
   shortMonth: { month: 'short' },
   monthAndYear: { month: 'long', year: 'numeric' },
+  shortMonthAndYear: { month: 'short', year: 'numeric' },
   time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 type DateStyle = keyof typeof DATE_STYLES;
+export type DayStyle = 'weekday' | 'long' | 'short';
+
+const inSameYear = (a: Day | Month, b: Day) => a.slice(0, 4) === b.slice(0, 4);
 
 /** Intl formatters are slow to make and quick to use. */
 function cache<Value>() {
@@ -74,13 +79,19 @@ export function createFormat(locale: string) {
         fraction,
       ),
 
+    /** A day, with its year when that is not today's. */
+    date(value: Day, today: Day, style: DayStyle = 'short') {
+      if (inSameYear(value, today)) return day(value, style);
+      return day(value, style === 'weekday' ? 'datedWeekday' : 'dated');
+    },
+
     /** Names the year only when it is not today's. */
     month: (month: Month, today: Day) =>
-      day(`${month}-01`, month.slice(0, 4) === today.slice(0, 4) ? 'month' : 'monthAndYear'),
+      day(`${month}-01`, inSameYear(month, today) ? 'month' : 'monthAndYear'),
 
     /** Given today, it names the year of a range that lies outside this one. */
     range({ first, last }: DayRange, today: Day = last) {
-      const isThisYear = [first, last].some((end) => end.slice(0, 4) === today.slice(0, 4));
+      const isThisYear = [first, last].some((end) => inSameYear(end, today));
       return `${day(first, 'short')} – ${day(last, isThisYear ? 'short' : 'dated')}`;
     },
 

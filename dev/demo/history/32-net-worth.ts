@@ -32,7 +32,7 @@ export async function add({ maya, theo, months }: Demo) {
     maya.space,
     'snapshots',
     HISTORY.map(([assets, liabilities], index) => ({
-      id: months[index],
+      id: months.at(index - HISTORY.length),
       currency: 'USD',
       assets,
       liabilities,

@@ -12,7 +12,7 @@ import { addRecords } from '../../seed/records';
 
 const LEFT_UNREAD = 4;
 
-/** Writes the log that the triggers would have, had the history really taken half a year. */
+/** Writes the log that the triggers would have, had the history really taken that long. */
 export async function add({ maya, theo, household: { id, space }, months }: Demo) {
   const household = await records(ROOT, 'households').get(id);
   if (!household) return;

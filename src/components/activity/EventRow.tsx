@@ -9,7 +9,7 @@ import { useDayName, useFormat } from '@/src/hooks/common/useFormat';
 import { themedStyles } from '@/src/hooks/common/useTheme';
 import { useToday } from '@/src/hooks/common/useToday';
 import { personIn, type Couple } from '@/src/hooks/household/useCouple';
-import { HStack, Text, Touchable, VStack } from '../common';
+import { AdaptiveStack, HStack, Text, Touchable, VStack } from '../common';
 import { ChangeLines } from './ChangeLines';
 import { EventMark } from './EventMark';
 
@@ -33,14 +33,14 @@ export const EventRow = memo(function EventRow(props: EventRowProps) {
     <HStack testID="event" gap={12} align="flex-start" style={styles.row}>
       <EventMark actor={personIn(couple, event.actor)} what={event.what} />
       <VStack gap={2} justify="center" grow style={styles.words}>
-        <HStack align="flex-start">
+        <AdaptiveStack align="flex-start">
           <Text variant="secondary" weight={unread ? 'bold' : 'medium'} grow>
             {title}
           </Text>
           <Text variant="caption" color="quiet" style={styles.when}>
             {dated && day !== today ? dayName(day) : format.time(event.createdAt)}
           </Text>
-        </HStack>
+        </AdaptiveStack>
         <ChangeLines changes={changes} />
         {!!detail && (
           <Text variant="caption" color="quiet">

@@ -67,5 +67,5 @@ export function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-  welcome: { flexGrow: 1, paddingHorizontal: 32, paddingVertical: 16 },
+  welcome: { flexGrow: 1, paddingHorizontal: '8%', paddingVertical: 16 },
 });

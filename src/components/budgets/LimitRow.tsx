@@ -3,7 +3,7 @@ import { usedFraction, type CategoryStanding } from '@/domain/budgets/standing';
 import { GUTTER } from '@/src/constants/theme';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { useTheme } from '@/src/hooks/common/useTheme';
-import { HStack, Icon, Money, Ring, Row, storedIcon, Text, VStack } from '../common';
+import { HStack, Icon, Money, Ring, Row, storedIcon, Text } from '../common';
 import { standingLook } from './standingLook';
 
 const RING_SIZE = 44;
@@ -44,9 +44,9 @@ export function LimitRow({ category, spent, standing, currency, onPress }: Limit
       title={category.name}
       subtitle={use}
       onPress={onPress}
-      trailing={
+      value={
         standing && look ? (
-          <VStack align="flex-end">
+          <>
             <Money
               amount={Math.abs(standing.left)}
               currency={currency}
@@ -61,7 +61,7 @@ export function LimitRow({ category, spent, standing, currency, onPress }: Limit
                 {t(`remainder.${look.state}`)}
               </Text>
             </HStack>
-          </VStack>
+          </>
         ) : (
           onPress && (
             <Text variant="secondary" weight="semibold" color="accent">

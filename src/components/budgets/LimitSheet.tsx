@@ -14,6 +14,7 @@ import { useFormat } from '@/src/hooks/common/useFormat';
 import { useSchemaForm } from '@/src/hooks/common/useSchemaForm';
 import { useBudgetMonth } from '@/src/hooks/ledger/useBudgetMonth';
 import {
+  AdaptiveStack,
   AmountField,
   Button,
   Chip,
@@ -98,7 +99,7 @@ export function LimitSheet({ ledger, category, onClose }: LimitSheetProps) {
         </ListCard>
       )}
       <RefusalNotice refusal={save.refusal} />
-      <HStack>
+      <AdaptiveStack>
         {current && (
           <Button
             label={t('budgets.remove')}
@@ -108,7 +109,7 @@ export function LimitSheet({ ledger, category, onClose }: LimitSheetProps) {
           />
         )}
         <Button label={t('common.save')} grow onPress={submit} />
-      </HStack>
+      </AdaptiveStack>
     </Sheet>
   );
 }

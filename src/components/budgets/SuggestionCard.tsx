@@ -8,7 +8,17 @@ import { feedback } from '@/src/hooks/common/feedback';
 import { useAction } from '@/src/hooks/common/useAction';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { useLocalValue } from '@/src/hooks/records/useLocalValue';
-import { Button, Card, Fact, HStack, IconTile, RefusalNotice, Text, VStack } from '../common';
+import {
+  AdaptiveStack,
+  Button,
+  Card,
+  Fact,
+  HStack,
+  IconTile,
+  RefusalNotice,
+  Text,
+  VStack,
+} from '../common';
 
 const declinedInSchema = z.string().catch('');
 
@@ -54,7 +64,7 @@ export function SuggestionCard({ ledger, month }: { ledger: Ledger; month: Month
         ))}
       </VStack>
       <RefusalNotice refusal={accept.refusal} />
-      <HStack>
+      <AdaptiveStack>
         <Button
           label={t('suggested.decline')}
           variant="neutral"
@@ -68,7 +78,7 @@ export function SuggestionCard({ ledger, month }: { ledger: Ledger; month: Month
           grow
           onPress={accept.run}
         />
-      </HStack>
+      </AdaptiveStack>
     </Card>
   );
 }

@@ -10,7 +10,15 @@ import { useCopy } from '@/src/hooks/common/useCopy';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { useSchemaForm } from '@/src/hooks/common/useSchemaForm';
 import { useCurrentLedger } from '@/src/hooks/ledger/useLedgers';
-import { AmountField, Button, Card, FormField, HStack, RefusalNotice, Text } from '../common';
+import {
+  AdaptiveStack,
+  AmountField,
+  Button,
+  Card,
+  FormField,
+  RefusalNotice,
+  Text,
+} from '../common';
 import { LedgerSwitcher } from '../ledger/LedgerSwitcher';
 
 export function LinkBuilder() {
@@ -34,12 +42,12 @@ export function LinkBuilder() {
 
   return (
     <Card>
-      <HStack>
+      <AdaptiveStack>
         <Text role="heading" aria-level={2} variant="section" grow>
           {t('shortcuts.yourLink')}
         </Text>
         <LedgerSwitcher ledger={ledger} onChange={setLedger} />
-      </HStack>
+      </AdaptiveStack>
       <AmountField
         control={form.control}
         name="amount"

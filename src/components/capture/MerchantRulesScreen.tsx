@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { currentCategory } from '@/domain/capture/categoryNames';
 import { firstMatch, type MerchantRule } from '@/domain/capture/merchantRules';
 import { useAllCategories, useMerchantRules } from '@/src/hooks/capture/useMerchantRules';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import {
   Arriving,
   Button,
@@ -24,6 +25,7 @@ function RuleList({ onOpen }: { onOpen(rule: MerchantRule): void }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'merchantRules' });
   const [{ rules, move }, categories] = [useMerchantRules(), useAllCategories()];
 
+  const largeText = useLargeText();
   return (
     <ListCard inset={TILE_INSET}>
       {rules.map((rule, place) => {
@@ -35,7 +37,7 @@ function RuleList({ onOpen }: { onOpen(rule: MerchantRule): void }) {
             <VStack grow>
               <Row
                 testID="merchant-rule"
-                leading={<CategoryTile category={category} />}
+                leading={!largeText && <CategoryTile category={category} />}
                 title={match}
                 titleColor={broader && 'warning'}
                 subtitle={

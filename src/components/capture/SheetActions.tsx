@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Refusal } from '@/domain/server/refusal';
-import { Button, HStack, RefusalNotice } from '../common';
+import { AdaptiveStack, Button, RefusalNotice } from '../common';
 
 interface SheetActionsProps {
   refusal: Refusal | null;
@@ -15,7 +15,7 @@ export function SheetActions({ refusal, onSave, onDelete, onClose }: SheetAction
   return (
     <>
       <RefusalNotice refusal={refusal} />
-      <HStack>
+      <AdaptiveStack>
         {onDelete && (
           <Button
             label={t('common.delete')}
@@ -29,7 +29,7 @@ export function SheetActions({ refusal, onSave, onDelete, onClose }: SheetAction
           />
         )}
         <Button label={t('common.save')} grow onPress={onSave} />
-      </HStack>
+      </AdaptiveStack>
     </>
   );
 }

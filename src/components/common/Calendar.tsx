@@ -12,7 +12,7 @@ import {
   type Month,
 } from '@/domain/values/day';
 import { chunk } from '@/domain/values/lists';
-import { RADIUS, TOUCH_SIZE } from '@/src/constants/theme';
+import { CONFINED_SCALE, RADIUS, TOUCH_SIZE } from '@/src/constants/theme';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { themedStyles } from '@/src/hooks/common/useTheme';
 import { useToday } from '@/src/hooks/common/useToday';
@@ -68,7 +68,7 @@ export function Calendar({ value, earliest = '', onChange }: CalendarProps) {
         <Text
           weight={chosen || isToday ? 'semibold' : 'regular'}
           color={chosen ? 'onAccent' : isToday ? 'accent' : 'text'}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={CONFINED_SCALE}
         >
           {dayOfMonth(day)}
         </Text>
@@ -81,7 +81,13 @@ export function Calendar({ value, earliest = '', onChange }: CalendarProps) {
       <HStack gap={0}>
         {arrow('play-back-outline', t('common.previous.year'), -12)}
         {arrow('chevron-back', t('common.previous.month'), -1)}
-        <Text accessibilityLiveRegion="polite" weight="semibold" align="center" grow>
+        <Text
+          accessibilityLiveRegion="polite"
+          weight="semibold"
+          align="center"
+          grow
+          maxFontSizeMultiplier={CONFINED_SCALE}
+        >
           {format.day(`${month}-01`, 'monthAndYear')}
         </Text>
         {arrow('chevron-forward', t('common.next.month'), 1)}
@@ -96,7 +102,7 @@ export function Calendar({ value, earliest = '', onChange }: CalendarProps) {
             align="center"
             grow
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={CONFINED_SCALE}
           >
             {format.day(day, 'shortWeekday')}
           </Text>

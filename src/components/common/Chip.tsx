@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { GUTTER, RADIUS } from '@/src/constants/theme';
+import { CONFINED_SCALE, GUTTER, MOST_SCALE, RADIUS } from '@/src/constants/theme';
 import { themedStyles } from '@/src/hooks/common/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -37,6 +37,7 @@ export function Chip({ label, icon, iconTint, selected, menu, quiet, ...press }:
           weight={menu ? 'semibold' : 'medium'}
           color={ink}
           numberOfLines={1}
+          maxFontSizeMultiplier={menu && !quiet ? CONFINED_SCALE : MOST_SCALE.secondary}
         >
           {label}
         </Text>

@@ -9,8 +9,8 @@ import { Text } from './Text';
 export const DayHeading = memo(function DayHeading({ day, total }: { day: Day; total?: string }) {
   const dayName = useDayName();
   return (
-    <HStack testID="day-heading" style={styles.heading}>
-      <Text role="heading" aria-level={2} variant="secondary" weight="semibold" grow>
+    <HStack testID="day-heading" wrap justify="space-between" style={styles.heading}>
+      <Text role="heading" aria-level={2} variant="secondary" weight="semibold">
         {dayName(day, 'weekday')}
       </Text>
       {!!total && (

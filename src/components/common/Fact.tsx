@@ -1,23 +1,32 @@
 import type { ColorName } from '@/src/constants/colors';
-import { HStack } from './Stack';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
+import { HStack, VStack } from './Stack';
 import { Text } from './Text';
 
-/** A label and its value, on one line. */
-export const Fact = ({
-  label,
-  value,
-  color,
-}: {
+interface FactProps {
   label: string;
   value: string;
   color?: ColorName;
-}) => (
-  <HStack gap={16} align="flex-start">
-    <Text variant="secondary" color="quiet">
-      {label}
-    </Text>
-    <Text variant="secondary" weight="medium" color={color} align="right" grow>
-      {value}
-    </Text>
-  </HStack>
-);
+}
+
+/** A label and its value, on one line unless the text is large. */
+export function Fact({ label, value, color }: FactProps) {
+  const beside = !useLargeText();
+  const Frame = beside ? HStack : VStack;
+  return (
+    <Frame gap={beside ? 16 : 0} align="flex-start">
+      <Text variant="secondary" color="quiet">
+        {label}
+      </Text>
+      <Text
+        variant="secondary"
+        weight="medium"
+        color={color}
+        align={beside ? 'right' : undefined}
+        grow={beside}
+      >
+        {value}
+      </Text>
+    </Frame>
+  );
+}

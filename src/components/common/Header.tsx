@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER, TOUCH_SIZE } from '@/src/constants/theme';
+import { CONFINED_SCALE, GUTTER, TOUCH_SIZE } from '@/src/constants/theme';
 import { useGoBack } from '@/src/hooks/common/useGoBack';
 import { IconButton } from './IconButton';
 import { HStack, VStack } from './Stack';
 import { Text } from './Text';
+
+const IN_BAR = { numberOfLines: 1, maxFontSizeMultiplier: CONFINED_SCALE };
 
 interface HeaderProps {
   title?: string;
@@ -17,11 +19,11 @@ interface HeaderProps {
 export const TabHeader = ({ title, subtitle, trailing }: HeaderProps) => (
   <HStack style={styles.bar}>
     <VStack grow style={styles.tabTitle}>
-      <Text role="heading" variant="title" numberOfLines={1}>
+      <Text role="heading" variant="title" {...IN_BAR}>
         {title}
       </Text>
       {!!subtitle && (
-        <Text variant="secondary" color="quiet" numberOfLines={1}>
+        <Text variant="secondary" color="quiet" {...IN_BAR}>
           {subtitle}
         </Text>
       )}
@@ -51,12 +53,12 @@ export function Header({ title, subtitle, trailing, closes, onBack, children }: 
       />
       <VStack grow>
         {!!title && (
-          <Text role="heading" variant="section" align="center" numberOfLines={1}>
+          <Text role="heading" variant="section" align="center" {...IN_BAR}>
             {title}
           </Text>
         )}
         {!!subtitle && (
-          <Text variant="caption" color="quiet" align="center" numberOfLines={1}>
+          <Text variant="caption" color="quiet" align="center" {...IN_BAR}>
             {subtitle}
           </Text>
         )}
@@ -69,6 +71,6 @@ export function Header({ title, subtitle, trailing, closes, onBack, children }: 
 
 const styles = StyleSheet.create({
   bar: { minHeight: 60, paddingHorizontal: GUTTER, paddingVertical: 4 },
-  tabTitle: { minWidth: 96 },
-  trailing: { minWidth: TOUCH_SIZE },
+  tabTitle: { minWidth: 112 },
+  trailing: { minWidth: TOUCH_SIZE, maxWidth: '51%' },
 });

@@ -1,6 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ColorName } from '@/src/constants/colors';
+import { CONFINED_SCALE } from '@/src/constants/theme';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { useTheme } from '@/src/hooks/common/useTheme';
+
+/** Icons up to this size grow with large text. */
+const BESIDE_TEXT = 20;
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -17,7 +22,8 @@ interface IconProps {
 }
 
 /** Decoration: whatever holds an icon carries the label. */
-export function Icon({ name, size = 20, color = 'text', tint }: IconProps) {
+export function Icon({ name, size = BESIDE_TEXT, color = 'text', tint }: IconProps) {
   const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={tint ?? colors[color]} />;
+  const scale = useLargeText() && size <= BESIDE_TEXT ? CONFINED_SCALE : 1;
+  return <Ionicons aria-hidden name={name} size={size * scale} color={tint ?? colors[color]} />;
 }

@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, type ComponentType, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { TOUCH_SIZE, TYPE } from '@/src/constants/theme';
+import { MOST_SCALE, TOUCH_SIZE, TYPE } from '@/src/constants/theme';
 import { themedStyles, useTheme } from '@/src/hooks/common/useTheme';
 import { InSheetContext } from './Sheet';
 
@@ -21,7 +21,7 @@ export function Input({ style, ...props }: InputProps) {
       placeholderTextColor={colors.quiet}
       cursorColor={colors.accent}
       keyboardAppearance={dark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MOST_SCALE.body}
       {...props}
       style={[styles.input, style]}
     />

@@ -3,10 +3,11 @@ import type { Refusal } from '@/domain/server/refusal';
 import { RADIUS, TOUCH_SIZE } from '@/src/constants/theme';
 import { explain } from '@/src/hooks/common/feedback';
 import { useAnnouncement } from '@/src/hooks/common/useAnnouncement';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { useTheme } from '@/src/hooks/common/useTheme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
-import { HStack } from './Stack';
+import { HStack, VStack } from './Stack';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 
@@ -24,7 +25,10 @@ export function Notice({
   icon = 'information-circle',
   action,
 }: NoticeProps) {
-  const { colors } = useTheme();
+  const [{ colors }, stacked] = [useTheme(), useLargeText()];
+  const button = action && (
+    <Button variant="link" small {...action} style={stacked && styles.under} />
+  );
   const { ink, fill } = TONES[tone];
   useAnnouncement(tone === 'danger' ? message : undefined);
   return (
@@ -34,10 +38,11 @@ export function Notice({
       style={[styles.notice, { backgroundColor: colors[fill] }]}
     >
       <Icon name={icon} size={18} color={ink} />
-      <Text variant="secondary" grow style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button variant="link" small {...action} />}
+      <VStack grow style={styles.message}>
+        <Text variant="secondary">{message}</Text>
+        {stacked && button}
+      </VStack>
+      {!stacked && button}
     </HStack>
   );
 }
@@ -61,5 +66,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     borderRadius: RADIUS.control,
   },
+  under: { alignSelf: 'flex-start' },
   message: { paddingVertical: 10 },
 });

@@ -2,12 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/src/constants/colors';
 import { GUTTER } from '@/src/constants/theme';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
+import { FittedText } from './FittedText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 /** Where the text of a row with an IconTile starts. */
 export const TILE_INSET = GUTTER + 40 + 12;
+
+/** A longer value would leave the words no room. */
+const LONGEST_BESIDE = 13;
 
 export interface RowProps extends Pick<
   TouchableProps,
@@ -17,8 +22,8 @@ export interface RowProps extends Pick<
   titleColor?: ColorName;
   subtitle?: string;
   leading?: ReactNode;
-  /** An amount or other figure, at the end of the row. */
-  value?: string;
+  /** An amount or other figure. It ends the row, or goes under words that it would crowd. */
+  value?: ReactNode;
   valueColor?: ColorName;
   trailing?: ReactNode;
   /** Shows that the row leads somewhere. */
@@ -40,6 +45,18 @@ export function Row({
   ...press
 }: RowProps) {
   const lines = oneLine ? 1 : undefined;
+  const largeText = useLargeText();
+  const stacked = largeText || (typeof value === 'string' && value.length > LONGEST_BESIDE);
+  const Figure = stacked ? FittedText : Text;
+  const figure =
+    !!value &&
+    (typeof value === 'string' ? (
+      <Figure weight="semibold" color={valueColor} figures>
+        {value}
+      </Figure>
+    ) : (
+      <View style={stacked ? styles.under : styles.beside}>{value}</View>
+    ));
   const content = (
     <>
       {leading}
@@ -52,14 +69,11 @@ export function Row({
             {subtitle}
           </Text>
         )}
+        {stacked && figure}
       </View>
-      {!!value && (
-        <Text weight="semibold" color={valueColor} figures>
-          {value}
-        </Text>
-      )}
+      {!stacked && figure}
       {trailing}
-      {chevron && <Icon name="chevron-forward" size={16} color="quiet" />}
+      {chevron && !largeText && <Icon name="chevron-forward" size={16} color="quiet" />}
     </>
   );
   return press.onPress ? (
@@ -83,4 +97,6 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   words: { flex: 1, gap: 1 },
+  beside: { alignItems: 'flex-end' },
+  under: { alignItems: 'flex-start' },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { RADIUS } from '@/src/constants/theme';
+import { CONFINED_SCALE, RADIUS } from '@/src/constants/theme';
 import { themedStyles } from '@/src/hooks/common/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -26,6 +26,7 @@ export function SearchField({ label, value, onChange, onFocus }: SearchFieldProp
         onChangeText={onChange}
         onFocus={onFocus}
         maxLength={100}
+        maxFontSizeMultiplier={CONFINED_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TOUCH_SIZE } from '@/src/constants/theme';
 import { Button, type ButtonProps } from './Button';
 import { HStack } from './Stack';
 import { Text } from './Text';
@@ -13,8 +12,8 @@ interface SectionProps {
 
 export const Section = ({ title, action, children }: SectionProps) => (
   <View>
-    <HStack style={styles.heading}>
-      <Text role="heading" aria-level={2} variant="section" grow>
+    <HStack wrap justify="space-between" style={styles.heading}>
+      <Text role="heading" aria-level={2} variant="section" style={styles.title}>
         {title}
       </Text>
       {action && <Button variant="link" small {...action} />}
@@ -24,6 +23,7 @@ export const Section = ({ title, action, children }: SectionProps) => (
 );
 
 const styles = StyleSheet.create({
-  heading: { minHeight: TOUCH_SIZE, marginTop: -8 },
+  heading: { marginTop: -8 },
+  title: { paddingVertical: 10 },
   body: { gap: 12 },
 });

@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SHADOW } from '@/src/constants/theme';
+import { MOST_SCALE, RADIUS, SHADOW } from '@/src/constants/theme';
 import { haptics } from '@/src/hooks/common/haptics';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { themedStyles } from '@/src/hooks/common/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const ONE_LINE_SCALE = 1.1;
+/** A label this short stays whole beside a long name. */
+const SHORT_LABEL = 8;
 
 interface SegmentedProps<Value> {
   /** Read out by screen readers. */
@@ -24,9 +29,13 @@ export function Segmented<Value extends string>({
   onChange,
   tabs,
 }: SegmentedProps<Value>) {
-  const styles = useStyles();
+  const [styles, wraps] = [useStyles(), useLargeText()];
   return (
-    <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+    <View
+      role={tabs ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.track, wraps && styles.wrapping]}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -39,16 +48,16 @@ export function Segmented<Value extends string>({
               haptics.tick();
               onChange(option.value);
             }}
-            style={styles.target}
+            style={[styles.target, option.label.length > SHORT_LABEL && styles.givesWay]}
           >
-            <View style={[styles.segment, chosen && styles.chosen]}>
+            <View style={[styles.segment, wraps && styles.padded, chosen && styles.chosen]}>
               {option.leading}
               <Text
                 variant="secondary"
                 weight={chosen ? 'semibold' : 'medium'}
                 color={chosen ? 'text' : 'quiet'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={wraps ? MOST_SCALE.secondary : ONE_LINE_SCALE}
               >
                 {option.label}
               </Text>
@@ -67,7 +76,10 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.inset,
     boxShadow: `inset 0 0 0 1px ${colors.border}`,
   },
-  target: { flexGrow: 1, flexShrink: 1, padding: 3 },
+  wrapping: { flexWrap: 'wrap' },
+  target: { flexGrow: 1, padding: 3 },
+  givesWay: { flexShrink: 1 },
+  padded: { paddingHorizontal: 6 },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

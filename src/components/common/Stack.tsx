@@ -1,5 +1,7 @@
+import { Children } from 'react';
 import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import type { Spacing } from '@/src/constants/theme';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 
 interface StackProps extends ViewProps {
   gap?: Spacing;
@@ -19,6 +21,16 @@ export const VStack = ({ gap, align, justify, grow, style, ...props }: StackProp
 export const HStack = ({ wrap, style, ...props }: StackProps & { wrap?: boolean }) => (
   <VStack gap={8} align="center" {...props} style={[styles.row, wrap && styles.wrap, style]} />
 );
+
+/** A row that gives each of its children a line of its own when the text is large. */
+export function AdaptiveStack({ children, ...props }: StackProps) {
+  if (!useLargeText()) return <HStack {...props}>{children}</HStack>;
+  return (
+    <VStack {...props} gap={8} align="stretch" justify="center">
+      {Children.map(children, (child) => child && <HStack>{child}</HStack>)}
+    </VStack>
+  );
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { RADIUS, SHADOW } from '@/src/constants/theme';
 import { haptics } from '@/src/hooks/common/haptics';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { themedStyles } from '@/src/hooks/common/useTheme';
 import { Row, type RowProps } from './Row';
 
@@ -10,11 +11,12 @@ interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'leading'
 }
 
 /** The whole row is the switch, for the thumb and for a screen reader. */
-export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
+export function SwitchRow({ value, onChange, leading, ...row }: SwitchRowProps) {
   const styles = useStyles();
   return (
     <Row
       {...row}
+      leading={!useLargeText() && leading}
       role="switch"
       aria-checked={value}
       onPress={() => {

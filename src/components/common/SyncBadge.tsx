@@ -18,7 +18,7 @@ export function SyncBadge() {
   if (!offline && !problem) return null;
 
   return (
-    <HStack role="status" aria-live="polite" justify="center" style={styles.strip}>
+    <HStack role="status" aria-live="polite" justify="center" wrap style={styles.strip}>
       {offline && (
         <Badge
           icon="cloud-offline"

@@ -1,3 +1,4 @@
+import { use } from 'react';
 import {
   Text as NativeText,
   StyleSheet,
@@ -5,7 +6,8 @@ import {
   type TextStyle,
 } from 'react-native';
 import type { ColorName } from '@/src/constants/colors';
-import { FONTS, TYPE, type TypeVariant, type Weight } from '@/src/constants/theme';
+import { FONTS, MOST_SCALE, TYPE, type TypeVariant, type Weight } from '@/src/constants/theme';
+import { LargeTextContext } from '@/src/hooks/common/useLargeText';
 import { themedStyles } from '@/src/hooks/common/useTheme';
 
 export interface TextProps extends NativeTextProps {
@@ -31,13 +33,17 @@ export function Text({
   align,
   figures,
   grow,
+  numberOfLines,
   style,
   ...props
 }: TextProps) {
   const colors = useColors();
+  const grows = !props.adjustsFontSizeToFit && props.allowFontScaling !== false;
+  const needsMoreLines = numberOfLines && grows && use(LargeTextContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={TYPE[variant].fontSize > 20 ? 1.3 : 2}
+      maxFontSizeMultiplier={MOST_SCALE[variant]}
+      numberOfLines={needsMoreLines ? 2 * numberOfLines : numberOfLines}
       {...props}
       style={[
         styles.base,

@@ -32,7 +32,7 @@ export { Section } from './Section';
 export { Segmented } from './Segmented';
 export { Sheet } from './Sheet';
 export { Arriving, Skeleton } from './Skeleton';
-export { HStack, VStack } from './Stack';
+export { AdaptiveStack, HStack, VStack } from './Stack';
 export { Stepper } from './Stepper';
 export { SwipeRow } from './SwipeRow';
 export { SwitchRow } from './SwitchRow';

@@ -37,7 +37,7 @@ import {
   SwitchRow,
 } from '../common';
 import { PICTURE_LOOKS } from './looks';
-import { OccasionCard } from './OccasionCard';
+import { OccasionCard, PromptCard } from './OccasionCard';
 
 const BLANK = { title: '', date: '', yearly: true, picture: 'rings' } as const;
 
@@ -80,7 +80,11 @@ function CountdownForm({ couple, stored }: { couple: Couple; stored?: Countdown 
         <Button label={t('common.save')} onPress={handleSubmit((fields) => save.run(fields))} />
       }
     >
-      <OccasionCard occasion={occasionOf({ ...draft, title, date: draft.date || today }, today)} />
+      {draft.date ? (
+        <OccasionCard occasion={occasionOf({ ...draft, title }, today)} />
+      ) : (
+        <PromptCard picture={draft.picture} title={title} hint={t('couple.countdown.undated')} />
+      )}
       <FormField
         control={control}
         name="title"

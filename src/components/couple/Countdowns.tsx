@@ -5,24 +5,14 @@ import {
   useOccasions,
 } from '@/src/hooks/couple/useCountdowns';
 import { personIn, type Couple } from '@/src/hooks/household/useCouple';
-import {
-  Arriving,
-  Avatar,
-  EmptyState,
-  IconTile,
-  ListCard,
-  Row,
-  Text,
-  TILE_INSET,
-  VStack,
-} from '../common';
+import { Arriving, Avatar, EmptyState, IconTile, ListCard, Row, Text, TILE_INSET } from '../common';
 import { PICTURE_LOOKS } from './looks';
 
 function Distance({ days }: { days: number }) {
   const { t } = useTranslation();
   const count = Math.abs(days);
   return (
-    <VStack align="flex-end">
+    <>
       <Text variant="section" color={days < 0 ? 'quiet' : 'text'} figures>
         {count || t('common.today')}
       </Text>
@@ -31,7 +21,7 @@ function Distance({ days }: { days: number }) {
           {t(`couple.countdown.${days > 0 ? 'days' : 'ago'}`, { count })}
         </Text>
       )}
-    </VStack>
+    </>
   );
 }
 
@@ -61,12 +51,8 @@ export function Countdowns({ couple }: { couple: Couple }) {
             leading={<IconTile {...PICTURE_LOOKS[picture]} />}
             title={title}
             subtitle={dayOf(occasion)}
-            trailing={
-              <>
-                <Distance days={occasion.daysToGo} />
-                <Avatar {...personIn(couple, seat)} size={24} />
-              </>
-            }
+            value={<Distance days={occasion.daysToGo} />}
+            trailing={<Avatar {...personIn(couple, seat)} size={24} />}
             onPress={editable ? () => openForm(id) : undefined}
           />
         );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Occasion, Picture } from '@/domain/couple/countdown';
 import { GUTTER, RADIUS } from '@/src/constants/theme';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { useOccasionDay } from '@/src/hooks/couple/useCountdowns';
 import { useScenery } from '@/src/hooks/couple/useScenery';
 import { HStack, Text, Touchable, VStack } from '../common';
@@ -14,8 +15,9 @@ interface SceneProps {
   children(ink: { color: string }): ReactNode;
 }
 
-export function Scene({ picture, onPress, children }: SceneProps) {
+function Scene({ picture, onPress, children }: SceneProps) {
   const { ground, ink } = useScenery(picture);
+  const pictured = !useLargeText();
   const Frame = onPress ? Touchable : View;
   return (
     <Frame
@@ -23,10 +25,12 @@ export function Scene({ picture, onPress, children }: SceneProps) {
       onPress={onPress}
       style={[styles.card, { backgroundColor: ground }]}
     >
-      <View aria-hidden style={styles.art}>
-        <CountdownArt picture={picture} />
-      </View>
-      <VStack gap={2} style={styles.words}>
+      {pictured && (
+        <View aria-hidden style={styles.art}>
+          <CountdownArt picture={picture} />
+        </View>
+      )}
+      <VStack gap={2} style={[styles.words, pictured && styles.besideArt]}>
         {children({ color: ink })}
       </VStack>
     </Frame>
@@ -63,6 +67,26 @@ export function OccasionCard({ occasion, onPress }: { occasion: Occasion; onPres
   );
 }
 
+/** Stands in for an occasion that has no day yet. */
+export const PromptCard = ({
+  title,
+  hint,
+  ...scene
+}: Omit<SceneProps, 'children'> & { title: string; hint: string }) => (
+  <Scene {...scene}>
+    {(ink) => (
+      <>
+        <Text variant="question" style={ink}>
+          {title}
+        </Text>
+        <Text variant="secondary" weight="medium" style={ink}>
+          {hint}
+        </Text>
+      </>
+    )}
+  </Scene>
+);
+
 const styles = StyleSheet.create({
   card: {
     minHeight: 128,
@@ -71,5 +95,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   art: { position: 'absolute', top: 0, right: 0, bottom: 0, width: '40%' },
-  words: { width: '62%', paddingVertical: GUTTER, paddingLeft: 20 },
+  words: { paddingVertical: GUTTER, paddingHorizontal: 20 },
+  besideArt: { width: '62%', paddingRight: 0 },
 });

@@ -4,7 +4,7 @@ import { totalPrice, type ListLine, type ListName } from '@/domain/couple/lists'
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { useLines, useListActions } from '@/src/hooks/couple/useLists';
 import type { Couple } from '@/src/hooks/household/useCouple';
-import { Arriving, Button, EmptyState, HStack, ListCard, Text } from '../common';
+import { AdaptiveStack, Arriving, Button, EmptyState, ListCard, Text } from '../common';
 import { AddItem } from './AddItem';
 import { ITEM_INSET, ItemRow } from './ItemRow';
 import { ItemSheet } from './ItemSheet';
@@ -58,7 +58,7 @@ export function SharedList({ couple, list }: { couple: Couple; list: ListName })
         </Text>
       )}
       {ticked.length > 0 && !archived && (
-        <HStack align="stretch">
+        <AdaptiveStack align="stretch">
           <Button
             label={t('clear')}
             variant="neutral"
@@ -75,7 +75,7 @@ export function SharedList({ couple, list }: { couple: Couple; list: ListName })
               onPress={() => setToLog(ticked)}
             />
           )}
-        </HStack>
+        </AdaptiveStack>
       )}
       {open && <ItemSheet couple={couple} line={open} onClose={() => setOpenId(null)} />}
       {toLog && <LogShoppingSheet couple={couple} ticked={toLog} onClose={() => setToLog(null)} />}

@@ -28,11 +28,13 @@ function Summary({ conversion }: { conversion: Conversion }) {
         <VStack grow>
           <HStack wrap>
             {converted ? (
-              <Text weight="semibold">
-                {t('fx.worth', {
-                  amount: format.money(Math.abs(converted.amountHome), wanted.homeCurrency),
-                })}
-              </Text>
+              wanted.amount !== 0 && (
+                <Text weight="semibold">
+                  {t('fx.worth', {
+                    amount: format.money(Math.abs(converted.amountHome), wanted.homeCurrency),
+                  })}
+                </Text>
+              )
             ) : (
               <FieldError message={t('problems.amountTooLarge')} />
             )}

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GUTTER, RADIUS, TOUCH_SIZE } from '@/src/constants/theme';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { addressOf, type GoalView } from '@/src/hooks/goals/useGoals';
 import { useGoalWords } from '@/src/hooks/goals/useGoalWords';
-import { Button, HStack, IconTile, ListCard, Text, Touchable, VStack } from '../common';
+import { AdaptiveStack, Button, IconTile, ListCard, Text, Touchable, VStack } from '../common';
 import { ContributionSheet } from './ContributionSheet';
 import { GoalRing } from './GoalRing';
 
@@ -14,7 +15,8 @@ const ROOMY = 360;
 
 function AddButton({ label, onPress }: { label: string; onPress(): void }) {
   const { t } = useTranslation();
-  return useWindowDimensions().width < ROOMY ? (
+  const [{ width }, stacked] = [useWindowDimensions(), useLargeText()];
+  return width < ROOMY && !stacked ? (
     <Touchable aria-label={label} onPress={onPress}>
       <IconTile icon="add" size={TOUCH_SIZE} />
     </Touchable>
@@ -25,7 +27,8 @@ function AddButton({ label, onPress }: { label: string; onPress(): void }) {
       icon="add"
       variant="secondary"
       small
-      style={styles.add}
+      grow={stacked}
+      style={[styles.add, stacked && styles.addUnder]}
       onPress={onPress}
     />
   );
@@ -39,7 +42,7 @@ function GoalRow({ view }: { view: GoalView }) {
   const late = overdue && takesContributions;
 
   return (
-    <HStack testID="goal-row" style={styles.row}>
+    <AdaptiveStack testID="goal-row" style={styles.row}>
       <Touchable
         style={styles.summary}
         onPress={() => router.push({ pathname: '/goal', params: addressOf(view) })}
@@ -61,7 +64,7 @@ function GoalRow({ view }: { view: GoalView }) {
         <AddButton label={t('goals.addTo', { name: goal.name })} onPress={() => setAdding(true)} />
       )}
       {adding && <ContributionSheet view={view} direction="add" onClose={() => setAdding(false)} />}
-    </HStack>
+    </AdaptiveStack>
   );
 }
 
@@ -76,5 +79,6 @@ export const GoalList = ({ goals }: { goals: readonly GoalView[] }) => (
 const styles = StyleSheet.create({
   row: { paddingHorizontal: GUTTER },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
+  addUnder: { marginBottom: GUTTER },
   add: { gap: 2, paddingHorizontal: 12, borderRadius: RADIUS.round },
 });

@@ -4,9 +4,9 @@ import type { Direction } from '@/domain/goals/forms';
 import { useGoal, type GoalAddress, type GoalView } from '@/src/hooks/goals/useGoals';
 import { useManageGoal, type ManageGoal } from '@/src/hooks/goals/useManageGoal';
 import {
+  AdaptiveStack,
   Button,
   Header,
-  HStack,
   LoadingScreen,
   MissingScreen,
   Notice,
@@ -41,7 +41,7 @@ function GoalPage({ view, manage }: { view: GoalView; manage: ManageGoal }) {
       }
       footer={
         takesContributions && (
-          <HStack>
+          <AdaptiveStack>
             {saved > 0 && (
               <Button
                 label={t('goals.contribution.withdraw')}
@@ -51,7 +51,7 @@ function GoalPage({ view, manage }: { view: GoalView; manage: ManageGoal }) {
               />
             )}
             <Button label={t('goals.contribution.add')} grow onPress={() => setDirection('add')} />
-          </HStack>
+          </AdaptiveStack>
         )
       }
     >

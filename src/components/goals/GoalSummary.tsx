@@ -4,7 +4,7 @@ import { useFormat } from '@/src/hooks/common/useFormat';
 import type { GoalView } from '@/src/hooks/goals/useGoals';
 import { useGoalWords } from '@/src/hooks/goals/useGoalWords';
 import { Figure } from '../charts/Figure';
-import { Avatar, Badge, Card, Divider, Fact, HStack, Money, Text, VStack } from '../common';
+import { AdaptiveStack, Avatar, Badge, Card, Divider, Fact, Money, Text, VStack } from '../common';
 import { GoalRing } from './GoalRing';
 
 export function GoalSummary({ view }: { view: GoalView }) {
@@ -45,7 +45,7 @@ export function GoalSummary({ view }: { view: GoalView }) {
         )}
       </Card>
       {couple && (
-        <HStack>
+        <AdaptiveStack>
           {[couple.me, couple.partner].map((person) => (
             <Figure
               key={person.seat}
@@ -55,7 +55,7 @@ export function GoalSummary({ view }: { view: GoalView }) {
               currency={goal.currency}
             />
           ))}
-        </HStack>
+        </AdaptiveStack>
       )}
     </>
   );

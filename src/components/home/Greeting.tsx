@@ -7,16 +7,19 @@ import { useProfile } from '@/src/hooks/session/useProfile';
 import { Badge, TabHeader } from '../common';
 import { NoticesButton } from '../notices/NoticesButton';
 
-/** Below this width the streak shows as a number alone, which leaves room for the name. */
-const ROOM_FOR_WORDS = 380;
+/** When the name leaves less of the screen's width than this, the streak is a number alone. */
+const ROOM_FOR_WORDS = 320;
+const CHARACTER_WIDTH = 13;
 
 export function Greeting() {
   const { t } = useTranslation();
   const [streak, { width, fontScale }] = [useStreak(), useWindowDimensions()];
+  const name = useProfile().displayName;
+  const room = width / fontScale - name.length * CHARACTER_WIDTH;
   const streakWords = t('home.streak', { count: streak });
   return (
     <TabHeader
-      title={t('home.greeting', { name: useProfile().displayName })}
+      title={t('home.greeting', { name })}
       subtitle={useFormat().day(useToday(), 'weekday')}
       trailing={
         <>
@@ -25,7 +28,7 @@ export function Greeting() {
               large
               icon="flame"
               tone={streak > 0 ? 'warning' : 'neutral'}
-              label={width / fontScale < ROOM_FOR_WORDS ? String(streak) : streakWords}
+              label={room < ROOM_FOR_WORDS ? String(streak) : streakWords}
             />
           </View>
           <NoticesButton />

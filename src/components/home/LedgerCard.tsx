@@ -6,12 +6,23 @@ import { daysBetween } from '@/domain/values/day';
 import { RADIUS } from '@/src/constants/theme';
 import { useBudgetStanding } from '@/src/hooks/budgets/useBudgetStanding';
 import { useFormat } from '@/src/hooks/common/useFormat';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { themedStyles, useTheme } from '@/src/hooks/common/useTheme';
 import { useToday } from '@/src/hooks/common/useToday';
 import { useCouple } from '@/src/hooks/household/useCouple';
 import { useBudgetMonth } from '@/src/hooks/ledger/useBudgetMonth';
 import { ledgerName } from '@/src/hooks/ledger/useLedgers';
-import { Badge, HStack, Icon, Money, ProgressBar, Text, Touchable, VStack } from '../common';
+import {
+  AdaptiveStack,
+  Badge,
+  HStack,
+  Icon,
+  Money,
+  ProgressBar,
+  Text,
+  Touchable,
+  VStack,
+} from '../common';
 import { LEDGER_LOOKS } from '../ledger/ledgerLooks';
 
 export const CARD_HEIGHT = 152;
@@ -26,7 +37,7 @@ interface LedgerCardProps {
 export function LedgerCard({ ledger, width, chosen, onPress }: LedgerCardProps) {
   const { t } = useTranslation();
   const [styles, format, { colors, fills }] = [useStyles(), useFormat(), useTheme()];
-  const couple = useCouple(ledger.id);
+  const [couple, stacked] = [useCouple(ledger.id), useLargeText()];
   const { spent, total, range } = useBudgetStanding(ledger);
   const { name: monthName } = useBudgetMonth(ledger);
   const daysToGo = daysBetween(useToday(), range.last);
@@ -45,18 +56,20 @@ export function LedgerCard({ ledger, width, chosen, onPress }: LedgerCardProps) 
       <View style={[styles.ring, styles.upperRing]} />
       <View style={[styles.ring, styles.lowerRing]} />
       <View aria-hidden={!chosen} style={[styles.content, !chosen && styles.inset]}>
-        <HStack>
-          <Icon name={LEDGER_LOOKS[ledger.kind].icon} size={18} color="onFill" />
-          <Text weight="semibold" color="onFill" numberOfLines={1} grow style={styles.name}>
-            {name}
-          </Text>
+        <AdaptiveStack>
+          <HStack grow style={styles.name}>
+            <Icon name={LEDGER_LOOKS[ledger.kind].icon} size={18} color="onFill" />
+            <Text weight="semibold" color="onFill" numberOfLines={1}>
+              {name}
+            </Text>
+          </HStack>
           <Badge
             tone="onFill"
             icon={couple ? 'people' : 'lock-closed'}
             label={couple ? t('home.with', { name: couple.partner.name }) : t('common.onlyYou')}
           />
-        </HStack>
-        <HStack align="flex-end">
+        </AdaptiveStack>
+        <AdaptiveStack align="flex-end">
           <VStack grow>
             <Text variant="caption" color="onFill">
               {ledger.monthStartDay === 1
@@ -72,7 +85,7 @@ export function LedgerCard({ ledger, width, chosen, onPress }: LedgerCardProps) 
             />
           </VStack>
           {limit !== null && (
-            <VStack align="flex-end">
+            <VStack align={stacked ? 'stretch' : 'flex-end'} grow={stacked}>
               <Text variant="caption" color="onFill">
                 {t(spent > limit ? 'home.over' : 'home.remaining')}
               </Text>
@@ -85,14 +98,14 @@ export function LedgerCard({ ledger, width, chosen, onPress }: LedgerCardProps) 
               />
             </VStack>
           )}
-        </HStack>
+        </AdaptiveStack>
         <ProgressBar
           fraction={limit ? spent / limit : 0}
           height={6}
           tint={colors.onFill}
           track={colors.fillTrack}
         />
-        <HStack justify="space-between">
+        <AdaptiveStack justify="space-between">
           <Text variant="caption" weight={limit ? 'regular' : 'semibold'} color="onFill">
             {limit
               ? t('home.usedOf', {
@@ -104,7 +117,7 @@ export function LedgerCard({ ledger, width, chosen, onPress }: LedgerCardProps) 
           <Text variant="caption" color="onFill">
             {t('home.daysToGo', { count: daysToGo })}
           </Text>
-        </HStack>
+        </AdaptiveStack>
       </View>
     </Touchable>
   );
@@ -123,7 +136,7 @@ const useStyles = themedStyles(({ colors }) => ({
   inset: { transform: [{ scaleX: 0.86 }] },
   aside: { transform: [{ scaleY: 0.86 }] },
   pressed: { opacity: 0.85 },
-  name: { minWidth: 84 },
+  name: { minWidth: 110 },
   ring: {
     position: 'absolute',
     width: 132,

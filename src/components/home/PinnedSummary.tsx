@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import type { Ledger } from '@/domain/ledger/ledger';
-import { DURATION, GUTTER, RADIUS, SHADOW } from '@/src/constants/theme';
+import { CONFINED_SCALE, DURATION, GUTTER, RADIUS, SHADOW } from '@/src/constants/theme';
 import { useBudgetStanding } from '@/src/hooks/budgets/useBudgetStanding';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { useTheme } from '@/src/hooks/common/useTheme';
@@ -17,10 +17,16 @@ export function PinnedSummary({ ledger }: { ledger: Ledger }) {
     <Animated.View aria-hidden entering={FadeIn.duration(DURATION.quick)} style={styles.pinned}>
       <HStack style={[styles.bar, { backgroundColor: fills[ledger.kind] }]}>
         <Icon name={LEDGER_LOOKS[ledger.kind].icon} size={16} color="onFill" />
-        <Text weight="semibold" color="onFill" numberOfLines={1} grow>
+        <Text
+          weight="semibold"
+          color="onFill"
+          numberOfLines={1}
+          grow
+          maxFontSizeMultiplier={CONFINED_SCALE}
+        >
           {ledgerName(ledger)}
         </Text>
-        <Text weight="bold" color="onFill" figures>
+        <Text weight="bold" color="onFill" figures maxFontSizeMultiplier={CONFINED_SCALE}>
           {useFormat().money(spent, ledger.currency)}
         </Text>
       </HStack>

@@ -67,13 +67,19 @@ export function BalanceCard({ couple, balances, closing, children }: BalanceCard
             <Avatar {...creditor} size={52} />
           </View>
         </HStack>
-        <VStack accessible testID="balance" align="center">
+        <VStack accessible testID="balance">
           <Text color="quiet" align="center">
             {whoOwes(couple, owedToA)}
           </Text>
-          <Money amount={Math.abs(owedToA)} currency={ledger.currency} variant="hero" fits={9} />
+          <Money
+            amount={Math.abs(owedToA)}
+            currency={ledger.currency}
+            variant="hero"
+            fits={9}
+            align="center"
+          />
           {carried > 0 && (
-            <Text variant="caption" color="quiet">
+            <Text variant="caption" color="quiet" align="center">
               {t('household.balance.carried', { count: carried })}
             </Text>
           )}

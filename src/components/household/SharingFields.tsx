@@ -7,17 +7,17 @@ import type { Converted } from '@/domain/values/conversion';
 import type { Couple } from '@/src/hooks/household/useCouple';
 import { useSplitChoice } from '@/src/hooks/household/useSplitChoice';
 import { useSplitWords } from '@/src/hooks/household/useSplitWords';
-import { Avatar, FieldError, HStack, Segmented, Text, VStack } from '../common';
+import { AdaptiveStack, Avatar, FieldError, Segmented, Text, VStack } from '../common';
 import { CustomSplitSheet } from './CustomSplitSheet';
 import { IncomePrompt } from './IncomePrompt';
 
 const Field = ({ label, children }: { label: string; children: ReactNode }) => (
-  <HStack>
+  <AdaptiveStack>
     <Text aria-hidden variant="secondary" color="quiet" style={styles.label}>
       {label}
     </Text>
     <VStack grow>{children}</VStack>
-  </HStack>
+  </AdaptiveStack>
 );
 
 interface SharingFieldsProps {
@@ -112,4 +112,4 @@ export function SharingFields({
   );
 }
 
-const styles = StyleSheet.create({ fields: { paddingVertical: 8 }, label: { width: 56 } });
+const styles = StyleSheet.create({ fields: { paddingVertical: 8 }, label: { minWidth: 56 } });

@@ -49,7 +49,7 @@ export function ColumnsSheet({ table, roles, onChange, onClose }: ColumnsSheetPr
             chevron
             title={columnName(table, index)}
             subtitle={quoteCells(sampleOf(table.rows, index).slice(0, 3))}
-            trailing={<Badge label={nameOf(role)} tone={role ? 'accent' : 'neutral'} />}
+            value={<Badge label={nameOf(role)} tone={role ? 'accent' : 'neutral'} />}
             onPress={() => setColumn(index)}
           />
         ))}

@@ -30,7 +30,7 @@ function PastImport({ id, ledgerId, fileName: name, count, status, createdAt }: 
         leading={<IconTile {...LEDGER_LOOKS[ledger?.kind ?? 'sub']} />}
         title={name}
         subtitle={unfinished ? `${facts}\n${t(`imports.past.${status}`)}` : facts}
-        trailing={
+        value={
           status === 'undoing' || status === 'undone' ? (
             <Badge label={t(`imports.past.${status}`)} />
           ) : (

@@ -5,7 +5,7 @@ import { MAX_NEW_CATEGORIES } from '@/domain/imports/categories';
 import type { ImportPlan } from '@/domain/imports/plan';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import type { Couple } from '@/src/hooks/household/useCouple';
-import { Avatar, Card, Divider, Fact, HStack, Money, Text, VStack } from '../common';
+import { AdaptiveStack, Avatar, Card, Divider, Fact, HStack, Money, Text, VStack } from '../common';
 
 const DIRECTIONS = ['moneyOut', 'moneyIn'] as const;
 const COUNTS = ['payments', 'categories', 'alreadyThere', 'skipped'] as const;
@@ -35,7 +35,7 @@ export function PlanSummary({ plan, couple }: { plan: ImportPlan; couple: Couple
         )}
       </VStack>
       {plan.totals.map((total) => (
-        <HStack key={total.currency}>
+        <AdaptiveStack key={total.currency}>
           {DIRECTIONS.map((direction) => (
             <VStack key={direction} accessible grow>
               <Text variant="caption" color="quiet">
@@ -50,7 +50,7 @@ export function PlanSummary({ plan, couple }: { plan: ImportPlan; couple: Couple
               />
             </VStack>
           ))}
-        </HStack>
+        </AdaptiveStack>
       ))}
       {counted.length > 0 && (
         <>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Question } from '@/domain/csv/problems';
 import { useFormat } from '@/src/hooks/common/useFormat';
-import { Button, Card, HStack, IconTile, Text, VStack } from '../common';
+import { AdaptiveStack, Button, Card, HStack, IconTile, Text, VStack } from '../common';
 
 /** The question, the answer that keeps the reading, and the one that changes it. */
 function useQuestionWords(question: Question): [text: string, accept: string, reject: string] {
@@ -45,10 +45,10 @@ export function QuestionCard({ question, detail, onAccept, onReject }: QuestionC
           )}
         </VStack>
       </HStack>
-      <HStack>
+      <AdaptiveStack>
         <Button label={accept} variant="secondary" small grow onPress={onAccept} />
         <Button label={reject} variant="neutral" small grow onPress={onReject} />
-      </HStack>
+      </AdaptiveStack>
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import type { EntryFields } from '@/domain/ledger/entry';
 import type { Ledger } from '@/domain/ledger/ledger';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { entryTitle, useEntryWords } from '@/src/hooks/ledger/useEntryWords';
-import { ListCard, Row, Section, Text, TILE_INSET, VStack } from '../common';
+import { ListCard, Row, Section, Text, TILE_INSET } from '../common';
 import { CategoryTile } from '../ledger/CategoryTile';
 import { AMOUNT_COLORS } from '../ledger/EntryRow';
 
@@ -35,15 +35,15 @@ function Sample({ ledger, entry, planned }: SampleProps) {
       leading={<CategoryTile category={category} />}
       title={entryTitle(entry, category)}
       subtitle={details.filter(Boolean).join(' · ')}
-      trailing={
-        <VStack align="flex-end">
+      value={
+        <>
           <Text weight="semibold" color={AMOUNT_COLORS[entry.kind]} figures>
             {words.amount}
           </Text>
           <Text variant="caption" color="quiet">
             {format.day(entry.date, 'dated')}
           </Text>
-        </VStack>
+        </>
       }
     />
   );

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import type { Change } from '@/domain/insights/comparison';
 import { directionOf, useChangeWords } from '@/src/hooks/insights/useComparison';
 import { Badge, HStack, Icon, Text } from '../common';
@@ -19,7 +20,7 @@ export function ChangeMark({ change: { by }, currency }: ChangeProps) {
   const { icon, tone } = LOOKS[directionOf(by)];
   const { ink } = TONES[tone];
   return (
-    <HStack gap={2}>
+    <HStack gap={2} style={styles.mark}>
       {icon && <Icon name={icon} size={12} color={ink} />}
       <Text variant="caption" weight="medium" color={ink}>
         {useChangeWords(currency).inMoney(by)}
@@ -32,3 +33,5 @@ export function ChangeBadge({ change, currency }: ChangeProps) {
   const label = useChangeWords(currency).inPercent(change);
   return label ? <Badge {...LOOKS[directionOf(change.by)]} label={label} /> : null;
 }
+
+const styles = StyleSheet.create({ mark: { flexShrink: 1 } });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { slicesOf, type CategorySpending } from '@/domain/insights/slices';
 import type { Amount } from '@/domain/values/money';
 import { useFormat } from '@/src/hooks/common/useFormat';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { useTheme } from '@/src/hooks/common/useTheme';
 import { Card, HStack, Money, Ring, Text, VStack } from '../common';
 
@@ -33,7 +34,13 @@ export function DonutPanel({ name, spent, categories, currency, children }: Donu
           thickness={14}
           arcs={slices.map(({ fraction, hue }) => ({ fraction, tint: hues[hue].solid }))}
         >
-          <Text variant="caption" color="quiet" align="center" style={styles.period}>
+          <Text
+            variant="caption"
+            color="quiet"
+            align="center"
+            maxFontSizeMultiplier={1}
+            style={styles.period}
+          >
             {name}
           </Text>
           <Money
@@ -45,7 +52,7 @@ export function DonutPanel({ name, spent, categories, currency, children }: Donu
             maxFontSizeMultiplier={1}
           />
         </Ring>
-        <VStack gap={4} style={styles.legend}>
+        <VStack gap={4} style={[styles.legend, useLargeText() && styles.underRing]}>
           {slices.map((slice, index) => (
             <HStack key={index} accessible>
               <View style={[styles.dot, { backgroundColor: hues[slice.hue].solid }]} />
@@ -76,5 +83,6 @@ const styles = StyleSheet.create({
   },
   period: { maxWidth: 80 },
   legend: { flexGrow: 1, flexBasis: 160 },
+  underRing: { flexBasis: '100%' },
   dot: { width: 8, height: 8, borderRadius: 4 },
 });

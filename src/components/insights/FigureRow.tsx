@@ -1,7 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Amount } from '@/domain/values/money';
-import { HStack, Icon, Money, ProgressBar, Text, Touchable, VStack } from '../common';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
+import {
+  AdaptiveStack,
+  HStack,
+  Icon,
+  Money,
+  ProgressBar,
+  Text,
+  Touchable,
+  VStack,
+} from '../common';
 
 interface FigureRowProps {
   leading: ReactNode;
@@ -29,12 +39,12 @@ export const FigureRow = ({
     <HStack gap={12} style={styles.row}>
       {leading}
       <VStack gap={bar ? 4 : 0} grow>
-        <HStack>
+        <AdaptiveStack>
           <Text weight="medium" numberOfLines={2} grow style={styles.words}>
             {title}
           </Text>
           <Money {...money} variant="body" weight="semibold" figures />
-        </HStack>
+        </AdaptiveStack>
         {bar && <ProgressBar {...bar} height={6} />}
         {(!!detail || aside) && (
           <HStack justify="space-between" wrap>
@@ -45,9 +55,11 @@ export const FigureRow = ({
           </HStack>
         )}
       </VStack>
-      <VStack style={styles.chevron}>
-        <Icon name="chevron-forward" size={14} color="quiet" />
-      </VStack>
+      {!useLargeText() && (
+        <VStack style={styles.chevron}>
+          <Icon name="chevron-forward" size={14} color="quiet" />
+        </VStack>
+      )}
     </HStack>
   </Touchable>
 );

@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Period } from '@/domain/insights/period';
 import type { Ledger } from '@/domain/ledger/ledger';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { useCouple } from '@/src/hooks/household/useCouple';
 import { useComparison, useHasArrived } from '@/src/hooks/insights/useComparison';
 import { usePeriod } from '@/src/hooks/insights/usePeriod';
-import { Arriving, Header, ListCard, Screen, Stepper } from '../common';
+import { Arriving, Header, HStack, ListCard, Screen, Stepper } from '../common';
 import { LedgerSwitcher } from '../ledger/LedgerSwitcher';
 import { ReviewRow } from '../review/ReviewRow';
 import { CategoriesCard } from './CategoriesCard';
@@ -43,27 +43,15 @@ function Report({ ledger, period }: { ledger: Ledger; period: Period }) {
 export function InsightsScreen({ ledger }: { ledger: Ledger }) {
   const { t } = useTranslation();
   const [router, arrived] = [useRouter(), useHasArrived(ledger)];
-  const { period, stepper } = usePeriod(ledger);
+  const [{ period, stepper }, largeText] = [usePeriod(ledger), useLargeText()];
+  const switcher = (
+    <LedgerSwitcher ledger={ledger} onChange={({ id }) => router.setParams({ ledger: id })} />
+  );
   return (
-    <Screen
-      header={
-        <Header
-          title={t('insights.title')}
-          trailing={
-            <View style={styles.switcher}>
-              <LedgerSwitcher
-                ledger={ledger}
-                onChange={({ id }) => router.setParams({ ledger: id })}
-              />
-            </View>
-          }
-        />
-      }
-    >
+    <Screen header={<Header title={t('insights.title')} trailing={!largeText && switcher} />}>
+      {largeText && <HStack justify="center">{switcher}</HStack>}
       <Stepper {...stepper} />
       {arrived ? <Report ledger={ledger} period={period} /> : <Arriving rows={5} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ switcher: { maxWidth: 150 } });

@@ -7,7 +7,17 @@ import { useFormat } from '@/src/hooks/common/useFormat';
 import { useCouple } from '@/src/hooks/household/useCouple';
 import { useOpenFigure } from '@/src/hooks/insights/useFigureLink';
 import { useMyShares, type MyShare } from '@/src/hooks/insights/useMyShares';
-import { Arriving, Badge, Card, HStack, IconTile, Money, Notice, Text, VStack } from '../common';
+import {
+  AdaptiveStack,
+  Arriving,
+  Badge,
+  Card,
+  IconTile,
+  Money,
+  Notice,
+  Text,
+  VStack,
+} from '../common';
 import { RatePending } from '../fx/RateFacts';
 import { LEDGER_LOOKS } from '../ledger/ledgerLooks';
 import { FigureRow } from './FigureRow';
@@ -46,12 +56,12 @@ export function MyShareCard({ ledger, period: { range }, comparison: { spent } }
   return (
     <Card tinted gap={4} testID="insights-share" style={styles.card}>
       <VStack>
-        <HStack align="flex-start">
+        <AdaptiveStack align="flex-start">
           <Text role="heading" aria-level={2} variant="secondary" color="quiet" grow>
             {t('insights.share.title')}
           </Text>
           <Badge icon="lock-closed" tone="accent" label={t('common.onlyYou')} />
-        </HStack>
+        </AdaptiveStack>
         {shares.every(({ valued }) => valued) ? (
           <Money
             amount={spent + sumOf(shares, ({ valued }) => valued?.amountHome ?? 0)}

@@ -48,7 +48,7 @@ export function AccountGroup({ type, accounts, home }: AccountGroupProps) {
         testID="account-group"
         title={title}
         leading={<IconTile {...ACCOUNT_LOOKS[type]} />}
-        trailing={
+        value={
           <Money
             amount={asWorth(type, totalBalance(accounts, home))}
             currency={home.currency}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { growthOf, type TrendPoint } from '@/domain/netWorth/worth';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { Badge } from '../common';
@@ -25,7 +25,12 @@ export function ChangeBadge({ point, currency, current }: ChangeBadgeProps) {
       : format.money(Math.abs(point.change), currency, { trim: true });
   const change = current ? t('netWorth.thisMonth', { change: size }) : size;
   return (
-    <View accessible role="img" aria-label={t(`netWorth.${direction}`, { change })}>
+    <View
+      accessible
+      role="img"
+      aria-label={t(`netWorth.${direction}`, { change })}
+      style={styles.frame}
+    >
       <Badge
         icon={`arrow-${direction}`}
         tone={direction === 'up' ? 'positive' : 'danger'}
@@ -34,3 +39,5 @@ export function ChangeBadge({ point, currency, current }: ChangeBadgeProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ frame: { flexShrink: 1 } });

@@ -5,7 +5,15 @@ import { lackingRates, snapshotOf, trendOf } from '@/domain/netWorth/worth';
 import { groupBy } from '@/domain/values/lists';
 import { useAccounts } from '@/src/hooks/netWorth/useAccounts';
 import { Figure } from '../charts/Figure';
-import { Arriving, Button, EmptyState, HStack, ListCard, Notice, TILE_INSET } from '../common';
+import {
+  AdaptiveStack,
+  Arriving,
+  Button,
+  EmptyState,
+  ListCard,
+  Notice,
+  TILE_INSET,
+} from '../common';
 import { AccountGroup } from './AccountGroup';
 import { TrendCard } from './TrendCard';
 
@@ -40,14 +48,14 @@ export function NetWorthPanel() {
         <Notice tone="warning" message={t('netWorth.noRate', { names: uncounted })} />
       )}
       <TrendCard trend={trendOf(snapshots, now, home)} currency={home.currency} />
-      <HStack>
+      <AdaptiveStack>
         <Figure label={t('netWorth.assets')} amount={now.assets} currency={home.currency} />
         <Figure
           label={t('netWorth.liabilities')}
           amount={now.liabilities}
           currency={home.currency}
         />
-      </HStack>
+      </AdaptiveStack>
       <ListCard inset={TILE_INSET}>
         {ACCOUNT_TYPES.filter((type) => groups.has(type)).map((type) => (
           <AccountGroup key={type} type={type} accounts={groups.get(type) ?? []} home={home} />

@@ -77,9 +77,10 @@ export function TrendCard({ trend, currency }: { trend: TrendPoint[]; currency: 
           label={t('netWorth.chart')}
           reading={t('netWorth.reading', { month, amount: format.money(point.net, currency) })}
           slots={points.map((each) =>
-            points.length > MONTHS_IN.year
-              ? each.month
-              : format.day(`${each.month}-01`, 'shortMonth'),
+            format.day(
+              `${each.month}-01`,
+              points.length > MONTHS_IN.year ? 'shortMonthAndYear' : 'shortMonth',
+            ),
           )}
           selected={chart.selected}
           onSelect={(slot) => setTouchedMonth(points[slot]?.month)}

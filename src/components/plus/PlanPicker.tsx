@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { yearlySaving, type Offer, type Plan } from '@/domain/plus/plans';
 import { useFormat } from '@/src/hooks/common/useFormat';
-import { Badge, HStack, Text, VStack } from '../common';
+import { AdaptiveStack, Badge, HStack, Text, VStack } from '../common';
 import { ChoiceCard, ChoiceMark } from './ChoiceCard';
 
 interface PlanPickerProps {
@@ -25,20 +25,22 @@ export function PlanPicker({ offers, chosen, onChoose }: PlanPickerProps) {
           style={styles.plan}
         >
           <ChoiceMark chosen={plan === chosen} />
-          <VStack grow>
-            <HStack wrap>
-              <Text weight="semibold">{t(`plans.${plan}.name`)}</Text>
-              {plan === 'yearly' && saving > 0 && (
-                <Badge tone="positive" label={t('saving', { percent: format.percent(saving) })} />
-              )}
-            </HStack>
-            <Text variant="caption" color="quiet">
-              {t(`plans.${plan}.note`)}
+          <AdaptiveStack gap={12} grow>
+            <VStack grow>
+              <HStack wrap>
+                <Text weight="semibold">{t(`plans.${plan}.name`)}</Text>
+                {plan === 'yearly' && saving > 0 && (
+                  <Badge tone="positive" label={t('saving', { percent: format.percent(saving) })} />
+                )}
+              </HStack>
+              <Text variant="caption" color="quiet">
+                {t(`plans.${plan}.note`)}
+              </Text>
+            </VStack>
+            <Text variant="section" figures>
+              {displayPrice}
             </Text>
-          </VStack>
-          <Text variant="section" figures>
-            {displayPrice}
-          </Text>
+          </AdaptiveStack>
         </ChoiceCard>
       ))}
     </VStack>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { themeNameSchema } from '@/domain/plus/themes';
 import { NAMED_THEMES } from '@/src/constants/theme';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { ThemeContext, useTheme } from '@/src/hooks/common/useTheme';
 import { useThemeChoice } from '@/src/hooks/plus/useThemeChoice';
 import { Header, HStack, Icon, RefusalNotice, Screen, Text } from '../common';
@@ -10,7 +11,7 @@ import { ThemeSwatch } from './ThemeSwatch';
 
 export function ThemeScreen() {
   const { t } = useTranslation(undefined, { keyPrefix: 'plus.themes' });
-  const { dark, colors } = useTheme();
+  const [{ dark, colors }, largeText] = [useTheme(), useLargeText()];
   const { current, saving, refusal, isLocked, choose } = useThemeChoice();
 
   return (
@@ -30,7 +31,7 @@ export function ThemeScreen() {
               aria-label={locked ? t('locked', { name }) : name}
               chosen={theme === current}
               onPress={() => choose(theme)}
-              style={[styles.choice, theme === 'default' && styles.wide]}
+              style={[styles.choice, (largeText || theme === 'default') && styles.wide]}
             >
               <ThemeContext value={NAMED_THEMES[theme][dark ? 'dark' : 'light']}>
                 <ThemeSwatch />

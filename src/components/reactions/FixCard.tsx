@@ -5,7 +5,16 @@ import { useEntryChanges } from '@/src/hooks/activity/useEntryChanges';
 import { personIn, type Couple } from '@/src/hooks/household/useCouple';
 import { useFixActions } from '@/src/hooks/reactions/useFixes';
 import { ChangeLines } from '../activity/ChangeLines';
-import { Avatar, Button, Card, HStack, RefusalNotice, Text, VStack } from '../common';
+import {
+  AdaptiveStack,
+  Avatar,
+  Button,
+  Card,
+  HStack,
+  RefusalNotice,
+  Text,
+  VStack,
+} from '../common';
 
 interface FixCardProps {
   couple: Couple;
@@ -46,7 +55,7 @@ export function FixCard({ couple, entry, fix, headline }: FixCardProps) {
       {fix.seat === couple.me.seat ? (
         <Button label={t('withdraw')} variant="neutral" small onPress={withdraw.run} />
       ) : (
-        <HStack>
+        <AdaptiveStack>
           <Button
             label={t('decline')}
             variant="neutral"
@@ -64,7 +73,7 @@ export function FixCard({ couple, entry, fix, headline }: FixCardProps) {
               onPress={() => answer.run(fixed)}
             />
           )}
-        </HStack>
+        </AdaptiveStack>
       )}
     </Card>
   );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { CONFINED_SCALE } from '@/src/constants/theme';
 import { Text } from '../common';
 import { ChoiceGrid } from '../plan/ChoiceGrid';
 
@@ -13,7 +14,11 @@ export function DayGrid(props: { label: string; value: number; onChange(day: num
       options={DAYS}
       nameOf={(count) => t('budgets.start.day', { count, ordinal: true })}
       draw={(day, chosen) => (
-        <Text weight={chosen ? 'bold' : 'regular'} color={chosen ? 'accent' : 'text'}>
+        <Text
+          weight={chosen ? 'bold' : 'regular'}
+          color={chosen ? 'accent' : 'text'}
+          maxFontSizeMultiplier={CONFINED_SCALE}
+        >
           {day}
         </Text>
       )}

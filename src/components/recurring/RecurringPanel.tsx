@@ -6,7 +6,15 @@ import { groupBy } from '@/domain/values/lists';
 import { useAddRule } from '@/src/hooks/recurring/useRuleActions';
 import { useRules } from '@/src/hooks/recurring/useRules';
 import { Figure } from '../charts/Figure';
-import { Arriving, Button, EmptyState, HStack, ListCard, Section, TILE_INSET } from '../common';
+import {
+  AdaptiveStack,
+  Arriving,
+  Button,
+  EmptyState,
+  ListCard,
+  Section,
+  TILE_INSET,
+} from '../common';
 import { ReminderSwitch } from './ReminderSwitch';
 import { RuleRow } from './RuleRow';
 
@@ -33,7 +41,7 @@ export function RecurringPanel({ ledger }: { ledger: Ledger }) {
   }
   return (
     <>
-      <HStack>
+      <AdaptiveStack>
         {RULE_KINDS.map((kind) => (
           <Figure
             key={kind}
@@ -42,7 +50,7 @@ export function RecurringPanel({ ledger }: { ledger: Ledger }) {
             currency={ledger.currency}
           />
         ))}
-      </HStack>
+      </AdaptiveStack>
       {SECTIONS.filter((name) => sections.has(name)).map((name) => (
         <Section key={name} title={t(`recurring.${name}`)}>
           <ListCard inset={TILE_INSET}>

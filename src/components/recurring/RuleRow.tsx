@@ -27,7 +27,7 @@ export function RuleRow({ ledger, rule, date = rule.nextDate }: RuleRowProps) {
         title={rule.payee}
         subtitle={`${next} · ${often}`}
         leading={<CategoryTile category={category} />}
-        trailing={
+        value={
           <Money
             amount={rule.amount}
             currency={rule.currency}

@@ -9,7 +9,7 @@ import { useCategories } from '@/src/hooks/ledger/useCategories';
 import { useRuleActions } from '@/src/hooks/recurring/useRuleActions';
 import { useRules } from '@/src/hooks/recurring/useRules';
 import { useScheduleWords } from '@/src/hooks/recurring/useScheduleWords';
-import { Button, Card, Fact, HStack, Money, Notice, Sheet } from '../common';
+import { AdaptiveStack, Button, Card, Fact, Money, Notice, Sheet } from '../common';
 
 function SharingFacts({ couple, rule }: { couple: Couple; rule: Rule }) {
   const { t } = useTranslation();
@@ -74,7 +74,7 @@ export function RuleSheet({ ledger, rule, onClose }: RuleSheetProps) {
       {actions ? (
         <>
           {!rule.active && !isOver(rule) && <Notice message={t('recurring.resumeHint')} />}
-          <HStack>
+          <AdaptiveStack>
             <Button label={t('common.delete')} variant="danger" grow onPress={act('remove')} />
             {!isOver(rule) && (
               <Button
@@ -84,7 +84,7 @@ export function RuleSheet({ ledger, rule, onClose }: RuleSheetProps) {
                 onPress={act(toggle)}
               />
             )}
-          </HStack>
+          </AdaptiveStack>
           <Button label={t('common.edit')} onPress={act('edit')} />
         </>
       ) : (

@@ -94,8 +94,9 @@ export function ScheduleFields({ form: { draft, errors, change }, isNew }: Sched
 /** What saving will do to the ledger. */
 export function SavingNote({ form: { draft, active }, isNew }: ScheduleFieldsProps) {
   const { t } = useTranslation();
-  const date = useFormat().day(draft.nextDate);
-  const count = datesThrough({ ...draft, active }, useToday()).length;
+  const today = useToday();
+  const date = useFormat().date(draft.nextDate, today, 'long');
+  const count = datesThrough({ ...draft, active }, today).length;
   if (isNew && count === 0) return null;
   return (
     <Text variant="caption" color="quiet" align="center">

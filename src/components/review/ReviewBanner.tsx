@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { HOME_SCENE, HOME_SIZE, paletteOfMonth } from '@/src/constants/reviewArt';
 import { RADIUS } from '@/src/constants/theme';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { useOpenFigure } from '@/src/hooks/insights/useFigureLink';
 import type { Review } from '@/src/hooks/review/useReview';
 import { useReviewWords } from '@/src/hooks/review/useReviewWords';
@@ -26,7 +27,7 @@ export function ReviewBanner({ review }: { review: Review }) {
           ))}
         </Svg>
       </View>
-      <VStack style={styles.words}>
+      <VStack style={[styles.words, useLargeText() && styles.aboveScene]}>
         <Text variant="title" color="onFill" style={styles.title}>
           {title}
         </Text>
@@ -61,5 +62,6 @@ const styles = StyleSheet.create({
     aspectRatio: HOME_SIZE.width / HOME_SIZE.height,
   },
   words: { width: '63%', paddingLeft: 20, paddingVertical: 20 },
+  aboveScene: { width: '100%', paddingRight: 20, paddingBottom: '36%' },
   title: { marginBottom: 16 },
 });

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { addressOf } from '@/src/hooks/goals/useGoals';
 import { useGoalWords } from '@/src/hooks/goals/useGoalWords';
 import type { Review } from '@/src/hooks/review/useReview';
@@ -28,7 +29,7 @@ function GoalInMonth({ view }: { view: Review['goals'][number] }) {
             {savedOf}
           </Text>
         </VStack>
-        <Icon name="chevron-forward" size={14} color="quiet" />
+        {!useLargeText() && <Icon name="chevron-forward" size={14} color="quiet" />}
       </HStack>
     </Touchable>
   );

@@ -55,14 +55,14 @@ export function MeScreen() {
           icon="download"
           hue="green"
           title={t('settings.importCsv')}
-          trailing={paid}
+          value={paid}
         />
         <LinkRow
           to="/export"
           icon="share"
           hue="teal"
           title={t('settings.exportCsv')}
-          trailing={paid}
+          value={paid}
         />
         <DownloadRow />
       </SettingsGroup>

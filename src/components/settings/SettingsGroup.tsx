@@ -10,7 +10,7 @@ export const SettingsGroup = ({ title, children }: { title: string; children: Re
   </Section>
 );
 
-interface LinkRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'trailing'> {
+interface LinkRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'value'> {
   to: Href;
   icon: IconName;
   hue: Hue;

@@ -43,7 +43,7 @@ export function SignInMethodsScreen() {
             title={t('apple')}
             subtitle={t(apple ? 'connected' : 'notConnected')}
             leading={<IconTile icon="logo-apple" hue="slate" />}
-            trailing={!!email && <Button {...action} variant="link" small busy={add.pending} />}
+            value={!!email && <Button {...action} variant="link" small busy={add.pending} />}
           />
         )}
       </ListCard>

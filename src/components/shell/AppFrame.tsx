@@ -10,6 +10,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { MAX_WIDTH } from '@/src/constants/theme';
 import { useChosenTheme } from '@/src/hooks/common/useChosenTheme';
 import { FormatContext } from '@/src/hooks/common/useFormat';
+import { LargeTextContext, useDeviceHasLargeText } from '@/src/hooks/common/useLargeText';
 import { ThemeContext } from '@/src/hooks/common/useTheme';
 import { TodayContext, useDeviceDay } from '@/src/hooks/common/useToday';
 import '@/src/locales';
@@ -50,7 +51,9 @@ export function AppFrame({ children }: { children: ReactNode }) {
       <FormatContext value={format}>
         <TodayContext value={useDeviceDay()}>
           <KeyboardProvider>
-            <Themed>{children}</Themed>
+            <LargeTextContext value={useDeviceHasLargeText()}>
+              <Themed>{children}</Themed>
+            </LargeTextContext>
           </KeyboardProvider>
         </TodayContext>
       </FormatContext>

@@ -1,3 +1,4 @@
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { GUTTER, RADIUS, SHADOW } from '@/src/constants/theme';
@@ -40,6 +41,8 @@ function Message({
 
 const CONFIG: ToastConfig = { message: (params) => <Message {...params} /> };
 
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
 export function Toasts() {
   const { bottom } = useSafeAreaInsets();
   return (
@@ -47,6 +50,7 @@ export function Toasts() {
       config={CONFIG}
       type="message"
       position="bottom"
+      animationConfig={useReducedMotion() ? AT_ONCE : undefined}
       bottomOffset={bottom + TAB_BAR_HEIGHT + FAB_CLEARANCE}
     />
   );

@@ -4,6 +4,7 @@ import type { Ledger } from '@/domain/ledger/ledger';
 import { useLatestEntries } from '@/src/hooks/ledger/useEntries';
 import { ledgerName } from '@/src/hooks/ledger/useLedgers';
 import { Header, LoadingScreen, Screen } from '../common';
+import { AddEntryButton } from '../ledger/AddEntryButton';
 import { LedgerBrowser } from '../ledger/LedgerBrowser';
 
 /** Any ledger's entries, archived or not. It opens on the last month that has some. */
@@ -18,6 +19,7 @@ export function LedgerEntriesScreen({ ledger }: { ledger: Ledger }) {
       header={
         <Header title={title} subtitle={ledger.archived ? t('subLedgers.archived') : undefined} />
       }
+      fab={!ledger.archived && <AddEntryButton ledger={ledger} />}
     >
       <LedgerBrowser
         ledger={ledger}

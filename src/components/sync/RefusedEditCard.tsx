@@ -7,7 +7,7 @@ import { dayAt } from '@/domain/values/day';
 import { explain } from '@/src/hooks/common/feedback';
 import { useFormat } from '@/src/hooks/common/useFormat';
 import { entryIn } from '@/src/hooks/records/useRefusedEdits';
-import { Button, Card, HStack, Notice, Text } from '../common';
+import { AdaptiveStack, Button, Card, Notice, Text } from '../common';
 
 /** The fields by which a person would know a record of any collection. */
 const NAMING_FIELDS = ['payee', 'title', 'text', 'name', 'label', 'note'];
@@ -28,7 +28,7 @@ export function RefusedEditCard({ edit, reason, onRetry, onDiscard }: RefusedEdi
 
   return (
     <Card testID="refused-edit">
-      <HStack>
+      <AdaptiveStack>
         <Text weight="semibold" grow>
           {name
             ? String(name)
@@ -41,7 +41,7 @@ export function RefusedEditCard({ edit, reason, onRetry, onDiscard }: RefusedEdi
             {format.money(amount, currency)}
           </Text>
         )}
-      </HStack>
+      </AdaptiveStack>
       <Notice tone="warning" icon="alert-circle" message={explain({ reason })} />
       {entryIn(edit) && (
         <Button
@@ -55,10 +55,10 @@ export function RefusedEditCard({ edit, reason, onRetry, onDiscard }: RefusedEdi
           }
         />
       )}
-      <HStack>
+      <AdaptiveStack>
         <Button label={t('common.discard')} variant="danger" small grow onPress={onDiscard} />
         <Button label={t('common.retry')} variant="neutral" small grow onPress={onRetry} />
-      </HStack>
+      </AdaptiveStack>
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefusedEdits } from '@/src/hooks/records/useRefusedEdits';
 import { useSyncStatus } from '@/src/hooks/records/useSyncStatus';
-import { Button, Dialog, EmptyState, Header, HStack, Notice, Screen } from '../common';
+import { AdaptiveStack, Button, Dialog, EmptyState, Header, Notice, Screen } from '../common';
 import { RefusedEditCard } from './RefusedEditCard';
 
 const SHOWN = 30;
@@ -38,7 +38,7 @@ export function UnsentScreen() {
         />
       )}
       {count > 1 && (
-        <HStack>
+        <AdaptiveStack>
           <Button
             label={t('sync.discardAll', { count })}
             variant="danger"
@@ -53,7 +53,7 @@ export function UnsentScreen() {
             grow
             onPress={() => retry(allIds)}
           />
-        </HStack>
+        </AdaptiveStack>
       )}
       {refused.slice(0, SHOWN).map(({ edit, reason }) => (
         <RefusedEditCard

@@ -33,7 +33,7 @@ export function Lately({ couple }: { couple: Couple }) {
           <Row
             leading={<IconTile icon="time" hue="slate" />}
             title={t('allActivity')}
-            trailing={unread.length > 0 && <Badge tone="accent" label={news} />}
+            value={unread.length > 0 && <Badge tone="accent" label={news} />}
             chevron
             onPress={() => open('activity')}
           />

@@ -47,7 +47,7 @@ function ExpenseRow({
           <IconTile icon="cash" hue="green" />
         )
       }
-      trailing={
+      value={
         <PaymentValue
           payment={expense}
           worth={view.costOf(expense)}

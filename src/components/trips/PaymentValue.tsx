@@ -1,7 +1,7 @@
 import type { Converted } from '@/domain/values/conversion';
 import type { Amount } from '@/domain/values/money';
 import { useFormat } from '@/src/hooks/common/useFormat';
-import { Money, Text, VStack } from '../common';
+import { Money, Text } from '../common';
 
 interface PaymentValueProps {
   payment: Converted;
@@ -9,17 +9,17 @@ interface PaymentValueProps {
   homeCurrency: string;
 }
 
-/** The end of a row: an amount in the trip's currency, over what was really handed over. */
+/** A row's value: an amount in the trip's currency, over what was really handed over. */
 export function PaymentValue({ payment, worth, homeCurrency }: PaymentValueProps) {
   const format = useFormat();
   return (
-    <VStack align="flex-end">
+    <>
       <Money amount={worth} currency={homeCurrency} variant="body" weight="semibold" figures />
       {payment.currency !== homeCurrency && (
         <Text variant="caption" color="quiet" figures>
           {format.money(payment.amount, payment.currency)}
         </Text>
       )}
-    </VStack>
+    </>
   );
 }

@@ -5,7 +5,7 @@ import { useCreateInvite } from '@/src/hooks/invites/useInvites';
 import type { TripPerson } from '@/src/hooks/trips/useTripPeople';
 import type { TripView } from '@/src/hooks/trips/useTripView';
 import { joinFacts } from '@/src/hooks/trips/useTripWords';
-import { Avatar, Button, HStack, ListCard, RefusalNotice, Row, TILE_INSET } from '../common';
+import { AdaptiveStack, Avatar, Button, ListCard, RefusalNotice, Row, TILE_INSET } from '../common';
 import { InviteSheet } from '../invites/InviteSheet';
 import { NameSheet } from './NameSheet';
 import { PersonSheet } from './PersonSheet';
@@ -24,7 +24,7 @@ export function PeoplePanel({ view }: { view: TripView }) {
   return (
     <>
       {active && (
-        <HStack>
+        <AdaptiveStack>
           <Button
             label={t('invite')}
             icon="qr-code"
@@ -41,7 +41,7 @@ export function PeoplePanel({ view }: { view: TripView }) {
             grow
             onPress={() => setAddingGuest(true)}
           />
-        </HStack>
+        </AdaptiveStack>
       )}
       <RefusalNotice refusal={create.refusal} />
       <ListCard inset={TILE_INSET}>

@@ -144,7 +144,7 @@ export function PoolPanel({ view }: { view: TripView }) {
                   title={label}
                   subtitle={joinFacts([dayName(contribution.date), pending])}
                   leading={<Avatar name={name} hue={hue} size={40} />}
-                  trailing={
+                  value={
                     <PaymentValue
                       payment={contribution}
                       worth={contribution.amountHome}

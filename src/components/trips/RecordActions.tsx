@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { PoolContribution, TripExpense } from '@/domain/trips/records';
 import { useOwnRecords } from '@/src/hooks/trips/useOwnRecords';
 import type { TripView } from '@/src/hooks/trips/useTripView';
-import { Button, HStack, Text } from '../common';
+import { AdaptiveStack, Button, Text } from '../common';
 
 const FORMS = { tripExpenses: 'expense', poolContributions: 'contribution' };
 
@@ -35,9 +35,9 @@ export function RecordActions({ view, collection, record, onClose }: RecordActio
     router.push(`/trips/${view.trip.id}/${FORMS[collection]}?record=${record.id}`);
   };
   return (
-    <HStack>
+    <AdaptiveStack>
       <Button label={t('common.delete')} icon="trash" variant="danger" grow onPress={remove} />
       <Button label={t('common.edit')} icon="pencil" grow onPress={edit} />
-    </HStack>
+    </AdaptiveStack>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { RADIUS, SHADOW } from '@/src/constants/theme';
 import { paletteOfTrip, SCENE_CLEAR, SCENE_SIZE, TRIP_SCENE } from '@/src/constants/tripArt';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { themedStyles } from '@/src/hooks/common/useTheme';
 import type { TripView } from '@/src/hooks/trips/useTripView';
 import { useTripWords } from '@/src/hooks/trips/useTripWords';
@@ -28,7 +29,7 @@ export function TripBanner({ view, children }: { view: TripView; children: React
             ))}
           </Svg>
         </View>
-        <VStack style={styles.words}>
+        <VStack style={[styles.words, useLargeText() && styles.aboveScene]}>
           <Text variant="title" color="onFill" numberOfLines={2}>
             {words.name}
           </Text>
@@ -67,5 +68,6 @@ const useStyles = themedStyles(({ colors }) => ({
   banner: { minHeight: SCENE_SIZE.height },
   scene: { position: 'absolute', left: 0, right: 0, bottom: 0, height: SCENE_SIZE.height },
   words: { width: `${SCENE_CLEAR * 100}%`, paddingLeft: 16, paddingTop: 16, paddingBottom: 22 },
+  aboveScene: { width: '100%', paddingRight: 16, paddingBottom: SCENE_SIZE.height },
   total: { marginTop: 8 },
 }));

@@ -56,7 +56,7 @@ export function TripScreen({ view }: { view: TripView }) {
           testID="own-balance"
           title={balance}
           chevron
-          trailing={
+          value={
             <Text variant="secondary" weight="semibold" color="accent">
               {t(unsettled ? 'settlement.open' : 'settlement.see')}
             </Text>

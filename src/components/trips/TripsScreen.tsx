@@ -5,6 +5,7 @@ import { useTrips } from '@/src/hooks/trips/useTrips';
 import { useTripView } from '@/src/hooks/trips/useTripView';
 import { joinFacts, tripName, useOwnBalanceWords } from '@/src/hooks/trips/useTripWords';
 import {
+  AdaptiveStack,
   Arriving,
   Avatar,
   Button,
@@ -33,7 +34,7 @@ function ActiveTrip({ trip, onPress }: { trip: Trip; onPress(): void }) {
         <Row
           title={view.complete ? balance : t('common.loading')}
           chevron
-          trailing={
+          value={
             <HStack gap={2}>
               {view.present.slice(0, FACES_SHOWN).map(({ id, name, hue }) => (
                 <Avatar key={id} name={name} hue={hue} size={24} />
@@ -58,7 +59,7 @@ export function TripsScreen() {
     <Screen
       header={<Header title={t('title')} />}
       footer={
-        <HStack>
+        <AdaptiveStack>
           <Button
             label={t('list.join')}
             variant="secondary"
@@ -71,7 +72,7 @@ export function TripsScreen() {
             grow
             onPress={() => router.push('/trips/new')}
           />
-        </HStack>
+        </AdaptiveStack>
       }
     >
       {active.map((trip) => (

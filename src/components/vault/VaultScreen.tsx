@@ -5,6 +5,7 @@ import type { GiftNote } from '@/domain/vault/giftNote';
 import { giftSpending, type GiftTotal, type Recipient } from '@/domain/vault/recipients';
 import { GUTTER, RADIUS } from '@/src/constants/theme';
 import { useFormat } from '@/src/hooks/common/useFormat';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { useScenery } from '@/src/hooks/couple/useScenery';
 import { useLacksPasscode } from '@/src/hooks/lock/useOwner';
 import { useProfile } from '@/src/hooks/session/useProfile';
@@ -52,7 +53,7 @@ function Summary({ notes }: { notes: readonly GiftNote[] }) {
           {planned.length > 0 ? t('planned', inWords(planned, format)) : t('nothingPlanned')}
         </Text>
       </VStack>
-      <GiftArt size={96} />
+      {!useLargeText() && <GiftArt size={96} />}
     </HStack>
   );
 }

@@ -37,7 +37,7 @@ export function WidgetsScreen() {
           value={maskWidget}
           onChange={(on) => void updateProfile({ maskWidget: on }).catch(feedback.failed)}
         />
-        <HStack justify="space-between" style={styles.ledger}>
+        <HStack wrap justify="space-between" style={styles.ledger}>
           <Text weight="medium" style={styles.label}>
             {t('ledger')}
           </Text>
@@ -58,6 +58,6 @@ export function WidgetsScreen() {
 }
 
 const styles = StyleSheet.create({
-  ledger: { minHeight: 56, paddingHorizontal: GUTTER },
+  ledger: { paddingVertical: 6, paddingHorizontal: GUTTER },
   label: { flexShrink: 0 },
 });

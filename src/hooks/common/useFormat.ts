@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { daysBetween, type Day } from '@/domain/values/day';
-import type { Format } from '@/src/utils/format';
+import type { DayStyle, Format } from '@/src/utils/format';
 import { useRequired } from './useRequired';
 import { useToday } from './useToday';
 
@@ -14,10 +14,10 @@ export const useFormat = (): Format => useRequired(FormatContext);
 export function useDayName() {
   const { t } = useTranslation();
   const [format, today] = [useFormat(), useToday()];
-  return (day: Day, style: 'weekday' | 'long' | 'short' = 'short'): string => {
+  return (day: Day, style?: DayStyle): string => {
     const distance = daysBetween(today, day);
     if (distance === 0) return t('common.today');
     if (Math.abs(distance) === 1) return t(distance < 0 ? 'common.yesterday' : 'common.tomorrow');
-    return format.day(day, day.slice(0, 4) === today.slice(0, 4) ? style : 'dated');
+    return format.date(day, today, style);
   };
 }

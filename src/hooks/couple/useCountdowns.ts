@@ -32,7 +32,7 @@ export function useOccasionDay() {
   const [format, today] = [useFormat(), useToday()];
   return ({ day, years }: Occasion): string => {
     if (years > 0) return `${format.day(day)} · ${t('couple.countdown.years', { count: years })}`;
-    return format.day(day, day.slice(0, 4) === today.slice(0, 4) ? 'weekday' : 'dated');
+    return format.date(day, today, 'weekday');
   };
 }
 

@@ -33,6 +33,10 @@ export function useRangeName(seenFrom?: Period) {
     const month = monthOf(range.first);
     const whole = budgetMonthRange(month, { monthStartDay: 1 });
     if (range.first === whole.first && range.last === whole.last) return format.month(month, now);
-    return range.first === range.last ? format.day(range.first, 'short') : format.range(range);
+    // Beside the period that it is compared with, the year of a few days goes without saying.
+    const beside = seenFrom ? range.last : today;
+    return range.first === range.last
+      ? format.date(range.first, beside)
+      : format.range(range, beside);
   };
 }

@@ -44,6 +44,7 @@ export const couple = {
     namePlaceholder: 'Our anniversary',
     date: 'Date',
     chooseDate: 'Choose a date',
+    undated: 'When is it?',
     yearly: 'Every year',
     yearlyHint: 'Give the first date, and it counts the years too.',
     picture: 'Picture',

@@ -1,6 +1,8 @@
 export const home = {
   greeting: 'Hello, {{name}}',
-  streak: '{{count}}-day streak',
+  streak_zero: 'No streak yet',
+  streak_one: '{{count}}-day streak',
+  streak_other: '{{count}}-day streak',
   with: 'With {{name}}',
   spentIn: 'Spent in {{month}}',
   spentDuring: 'Spent {{range}}',
@@ -15,5 +17,5 @@ export const home = {
   everythingElse: 'Everything else',
   latest: 'Latest entries',
   emptyTitle: 'Nothing here yet',
-  emptyHint: 'Tap + to log your first expense. It takes three taps.',
+  emptyHint: 'Tap + to log your first expense.',
 } as const;
