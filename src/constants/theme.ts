@@ -26,6 +26,8 @@ export const GUTTER = 16;
 export const TOUCH_SIZE = 44;
 /** On a tablet, the app keeps to a column this wide. */
 export const MAX_WIDTH = 640;
+/** On a narrower phone, a crowded row leaves off what it can. */
+export const ROOMY_WIDTH = 360;
 
 export const RADIUS = { control: 12, card: 16, feature: 24, round: 999 };
 

@@ -1,3 +1,4 @@
+import { addMonths, monthOf } from '@/domain/values/day';
 import type { Demo } from '..';
 import { addAccounts } from '../../seed/planning';
 import { addRecords } from '../../seed/records';
@@ -13,7 +14,7 @@ const HISTORY = [
   [4_452_040, 1_058_025],
 ] as const;
 
-export async function add({ maya, theo, months }: Demo) {
+export async function add({ maya, theo, today }: Demo) {
   await addAccounts(theo, [
     { type: 'bank', name: 'Checking', balance: 274_315 },
     { type: 'investment', name: 'Retirement', balance: 1_862_000 },
@@ -32,7 +33,7 @@ export async function add({ maya, theo, months }: Demo) {
     maya.space,
     'snapshots',
     HISTORY.map(([assets, liabilities], index) => ({
-      id: months.at(index - HISTORY.length),
+      id: addMonths(monthOf(today), index + 1 - HISTORY.length),
       currency: 'USD',
       assets,
       liabilities,

@@ -15,7 +15,7 @@ export const Figure = ({ label, leading, ...money }: FigureProps) => (
   <Card tinted gap={2} accessible testID="figure" style={styles.tile}>
     <HStack>
       {leading}
-      <Text variant="secondary" color="quiet" numberOfLines={1}>
+      <Text variant="secondary" color="quiet" numberOfLines={2}>
         {label}
       </Text>
     </HStack>
@@ -23,4 +23,12 @@ export const Figure = ({ label, leading, ...money }: FigureProps) => (
   </Card>
 );
 
-const styles = StyleSheet.create({ tile: { flex: 1, paddingVertical: 10, paddingRight: 8 } });
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'space-between',
+    paddingVertical: 10,
+    paddingRight: 8,
+  },
+});

@@ -93,6 +93,8 @@ const useStyles = themedStyles(({ colors }) => ({
     maxWidth: 320,
     padding: 24,
     borderRadius: RADIUS.feature,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: SHADOW.high,
   },

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import type { ColorName } from '@/src/constants/colors';
 import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { HStack, VStack } from './Stack';
@@ -14,7 +15,7 @@ export function Fact({ label, value, color }: FactProps) {
   const beside = !useLargeText();
   const Frame = beside ? HStack : VStack;
   return (
-    <Frame gap={beside ? 16 : 0} align="flex-start">
+    <Frame gap={beside ? 16 : 0} align={beside ? 'flex-start' : 'stretch'}>
       <Text variant="secondary" color="quiet">
         {label}
       </Text>
@@ -24,9 +25,13 @@ export function Fact({ label, value, color }: FactProps) {
         color={color}
         align={beside ? 'right' : undefined}
         grow={beside}
+        style={beside && styles.value}
       >
         {value}
       </Text>
     </Frame>
   );
 }
+
+// A long name leaves room for a long amount.
+const styles = StyleSheet.create({ value: { minWidth: 128 } });

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { GUTTER, RADIUS, TOUCH_SIZE } from '@/src/constants/theme';
+import { GUTTER, RADIUS, ROOMY_WIDTH, TOUCH_SIZE } from '@/src/constants/theme';
 import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { addressOf, type GoalView } from '@/src/hooks/goals/useGoals';
 import { useGoalWords } from '@/src/hooks/goals/useGoalWords';
@@ -10,13 +10,10 @@ import { AdaptiveStack, Button, IconTile, ListCard, Text, Touchable, VStack } fr
 import { ContributionSheet } from './ContributionSheet';
 import { GoalRing } from './GoalRing';
 
-/** Below this width, the button's word would crowd the goal's figures. */
-const ROOMY = 360;
-
 function AddButton({ label, onPress }: { label: string; onPress(): void }) {
   const { t } = useTranslation();
   const [{ width }, stacked] = [useWindowDimensions(), useLargeText()];
-  return width < ROOMY && !stacked ? (
+  return width < ROOMY_WIDTH && !stacked ? (
     <Touchable aria-label={label} onPress={onPress}>
       <IconTile icon="add" size={TOUCH_SIZE} />
     </Touchable>

@@ -19,7 +19,7 @@ export function GoalSummary({ view }: { view: GoalView }) {
           <GoalRing view={view} large />
           <VStack align="center">
             <Money amount={saved} currency={goal.currency} fits={14} smallDecimals />
-            <Text variant="secondary" color="quiet">
+            <Text variant="secondary" color="quiet" align="center">
               {t('goals.ofTarget', { target: money(goal.target) })}
             </Text>
           </VStack>

@@ -1,13 +1,15 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Account, AccountType } from '@/domain/netWorth/account';
 import { asWorth, convertBalance, totalBalance, type Valuation } from '@/domain/netWorth/worth';
 import { dayAt } from '@/domain/values/day';
 import type { Amount } from '@/domain/values/money';
+import { ROOMY_WIDTH } from '@/src/constants/theme';
 import { useDayName, useFormat } from '@/src/hooks/common/useFormat';
 import { useRateWords } from '@/src/hooks/fx/useRateWords';
-import { Button, IconTile, ListCard, Money, Row, Sheet } from '../common';
+import { Button, IconTile, ListCard, Row, Sheet } from '../common';
 import { ACCOUNT_LOOKS } from './accountLooks';
 
 interface AccountGroupProps {
@@ -48,18 +50,8 @@ export function AccountGroup({ type, accounts, home }: AccountGroupProps) {
         testID="account-group"
         title={title}
         leading={<IconTile {...ACCOUNT_LOOKS[type]} />}
-        value={
-          <Money
-            amount={asWorth(type, totalBalance(accounts, home))}
-            currency={home.currency}
-            variant="body"
-            weight="semibold"
-            fits={11}
-            figures
-          />
-        }
-        chevron
-        oneLine
+        value={worth(totalBalance(accounts, home))}
+        chevron={useWindowDimensions().width >= ROOMY_WIDTH}
         onPress={() => setOpen(true)}
       />
       {open && (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { PLAN_SECTIONS, usePlanRoute } from '@/src/hooks/budgets/usePlanRoute';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { useCurrentLedger } from '@/src/hooks/ledger/useLedgers';
 import { BudgetsPanel } from '../budgets/BudgetsPanel';
 import { Badge, Screen, Segmented, TabHeader } from '../common';
@@ -12,6 +13,7 @@ import { RecurringPanel } from '../recurring/RecurringPanel';
 export function PlanScreen() {
   const { t } = useTranslation();
   const { ledger, choose } = useCurrentLedger();
+  const largeText = useLargeText();
   const { section, month, show } = usePlanRoute();
 
   return (
@@ -24,7 +26,12 @@ export function PlanScreen() {
               {(section === 'budgets' || section === 'recurring') && (
                 <LedgerSwitcher ledger={ledger} onChange={({ id }) => choose(id)} />
               )}
-              {section === 'netWorth' && <Badge icon="lock-closed" label={t('plan.onlyYou')} />}
+              {section === 'netWorth' && (
+                <Badge
+                  icon="lock-closed"
+                  label={t(largeText ? 'common.onlyYou' : 'plan.onlyYou')}
+                />
+              )}
             </>
           }
         />

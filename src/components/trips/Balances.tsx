@@ -4,6 +4,7 @@ import type { Balance } from '@/domain/trips/balances';
 import { isPresent } from '@/domain/trips/trip';
 import type { Amount } from '@/domain/values/money';
 import { useFormat } from '@/src/hooks/common/useFormat';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import type { TripView } from '@/src/hooks/trips/useTripView';
 import { joinFacts } from '@/src/hooks/trips/useTripWords';
 import { Avatar, Card, Divider, Fact, ListCard, Row, Sheet, Text, TILE_INSET } from '../common';
@@ -27,6 +28,12 @@ export function Balances({ view: { trip, balances, person, me } }: { view: TripV
   const { t } = useTranslation(undefined, { keyPrefix: 'trips.balance' });
   const format = useFormat();
   const money = (amount: Amount, signed = false) => format.money(amount, trip.currency, { signed });
+  const largeText = useLargeText();
+  // A line breaks between two facts, and not between a word and its amount.
+  const listed = (facts: (string | false)[]) =>
+    largeText
+      ? facts.filter(Boolean).join('\n')
+      : joinFacts(facts.map((fact) => fact && fact.replace(' ', '\u00a0')));
   const [openId, setOpenId] = useState<string | null>(null);
   const open = balances.find(({ placeId }) => placeId === openId);
   const involved = balances
@@ -45,7 +52,7 @@ export function Balances({ view: { trip, balances, person, me } }: { view: TripV
             testID="trip-balance"
             title={person(placeId).label}
             subtitle={
-              joinFacts([
+              listed([
                 contributed > 0 && t('brief.pool', { amount: money(contributed) }),
                 advanced > 0 && t('brief.advance', { amount: money(advanced) }),
                 holds !== 0 &&

@@ -21,16 +21,18 @@ export function ExpenseSheet({ view, expense, onClose }: ExpenseSheetProps) {
   return (
     <Sheet title={expense.title || t('expense.untitled')} onClose={onClose}>
       <Money amount={cost} currency={view.trip.currency} />
-      <Fact
-        label={t('expense.paidBy')}
-        value={payer ? view.person(payer).label : t('expense.pool')}
-      />
-      <Fact label={t('payment.date')} value={dayName(expense.date, 'weekday')} />
-      {cost === expense.amountHome ? (
-        <RateFacts money={expense} homeCurrency={view.trip.currency} />
-      ) : (
-        <Fact label={t('expense.poolRate')} value={format.money(amount, currency)} />
-      )}
+      <Card>
+        <Fact
+          label={t('expense.paidBy')}
+          value={payer ? view.person(payer).label : t('expense.pool')}
+        />
+        <Fact label={t('payment.date')} value={dayName(expense.date, 'weekday')} />
+        {cost === expense.amountHome ? (
+          <RateFacts money={expense} homeCurrency={view.trip.currency} />
+        ) : (
+          <Fact label={t('expense.poolRate')} value={format.money(amount, currency)} />
+        )}
+      </Card>
       <Card gap={8}>
         <Text variant="secondary" weight="semibold">
           {t(`shares.described.${expense.shareMode}`)}

@@ -8,6 +8,7 @@ import { useChangeTrip } from '@/src/hooks/trips/useChangeTrip';
 import type { TripView } from '@/src/hooks/trips/useTripView';
 import { joinFacts } from '@/src/hooks/trips/useTripWords';
 import {
+  AdaptiveStack,
   Avatar,
   Button,
   Card,
@@ -37,11 +38,13 @@ function Holder({ view: { trip, pool, person, present, active, organises } }: { 
   const { name, hue, isMe } = person(trip.poolHolder);
   return (
     <>
-      <HStack>
-        <Avatar name={name} hue={hue} size={28} />
-        <Text variant="secondary" grow>
-          {t(`${pool.left < 0 ? 'covered' : 'held'}.${isMe ? 'you' : 'other'}`, { name })}
-        </Text>
+      <AdaptiveStack>
+        <HStack grow>
+          <Avatar name={name} hue={hue} size={28} />
+          <Text variant="secondary" grow>
+            {t(`${pool.left < 0 ? 'covered' : 'held'}.${isMe ? 'you' : 'other'}`, { name })}
+          </Text>
+        </HStack>
         {active && (organises || isMe) && present.length > 1 && (
           <Button
             label={t('handOver')}
@@ -51,7 +54,7 @@ function Holder({ view: { trip, pool, person, present, active, organises } }: { 
             onPress={() => setChoosing(true)}
           />
         )}
-      </HStack>
+      </AdaptiveStack>
       <RefusalNotice refusal={handOver.refusal} />
       {choosing && (
         <OptionSheet
@@ -161,9 +164,11 @@ export function PoolPanel({ view }: { view: TripView }) {
       {open && (
         <Sheet title={t('trips.pool.contribution')} onClose={close}>
           <Money amount={open.amountHome} currency={trip.currency} />
-          <Fact label={t('trips.pool.from')} value={person(open.from).label} />
-          <Fact label={t('trips.payment.date')} value={dayName(open.date, 'weekday')} />
-          <RateFacts money={open} homeCurrency={trip.currency} />
+          <Card>
+            <Fact label={t('trips.pool.from')} value={person(open.from).label} />
+            <Fact label={t('trips.payment.date')} value={dayName(open.date, 'weekday')} />
+            <RateFacts money={open} homeCurrency={trip.currency} />
+          </Card>
           <RecordActions view={view} collection="poolContributions" record={open} onClose={close} />
         </Sheet>
       )}

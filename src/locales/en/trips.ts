@@ -195,11 +195,11 @@ export const trips = {
   },
   balance: {
     brief: {
-      pool: 'Pool\u00a0{{amount}}',
-      advance: 'Advance\u00a0{{amount}}',
-      holds: 'Holds\u00a0{{amount}}',
-      covered: 'Covered\u00a0{{amount}}',
-      share: 'Share\u00a0{{amount}}',
+      pool: 'Pool {{amount}}',
+      advance: 'Advance {{amount}}',
+      holds: 'Holds {{amount}}',
+      covered: 'Covered {{amount}}',
+      share: 'Share {{amount}}',
     },
     lines: {
       contributed: 'Put in the pool',
