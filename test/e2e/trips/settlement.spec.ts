@@ -3,7 +3,7 @@ import { publishRates } from '@/dev/seed/rates';
 import { addTrip } from '@/dev/seed/trips';
 import { dayAt } from '@/domain/values/day';
 import { netsOf } from '../../functions/tripSupport';
-import { addPerson, expect, test } from '../support';
+import { addPerson, expect, records, test } from '../support';
 import { at, chooseCurrency, draftExpense, expectPlan, expense, submit, tickBox } from './steps';
 
 test('acceptance 5: JPY 15,000 at a cached rate of 0.0067 is 100.50', async ({ openPhone }) => {
