@@ -4,6 +4,7 @@ import type { Trip } from '@/domain/trips/trip';
 import { groupBy } from '@/domain/values/lists';
 import { sumOf, type Amount } from '@/domain/values/money';
 import { useFormat } from '../common/useFormat';
+import { useToday } from '../common/useToday';
 import type { TripView } from './useTripView';
 
 export const tripName = ({ name }: Trip): string => name || translate('trips.unnamed');
@@ -14,13 +15,15 @@ export const joinFacts = (facts: (string | false | undefined)[]): string =>
 /** The lines that sum a trip up, on its screens and on its share card. */
 export function useTripWords({ trip, expenses, balances, pool, total, present }: TripView) {
   const { t } = useTranslation(undefined, { keyPrefix: 'trips.summary' });
-  const format = useFormat();
+  const [format, today] = [useFormat(), useToday()];
   const money = (amount: Amount) => format.money(amount, trip.currency);
 
   const days = [...new Set(expenses.map(({ date }) => date))].sort();
   const [first, last] = [days[0], days.at(-1)];
   const dates =
-    first && last && (first === last ? format.day(first, 'short') : format.range({ first, last }));
+    first &&
+    last &&
+    (first === last ? format.date(first, today) : format.range({ first, last }, today));
 
   const shares = balances.flatMap(({ share }) => share || []);
   const even = shares.length > 1 && Math.max(...shares) - Math.min(...shares) <= 1;
