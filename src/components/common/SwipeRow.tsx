@@ -12,6 +12,7 @@ import Swipeable, {
   type SwipeableMethods,
   type SwipeableProps,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { CONFINED_SCALE } from '@/src/constants/theme';
 import { themedStyles } from '@/src/hooks/common/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -61,7 +62,12 @@ function Actions({ close }: Pick<SwipeableMethods, 'close'>) {
             }}
           >
             <Icon name={icon} size={18} color="onAccent" />
-            <Text variant="caption" weight="semibold" color="onAccent">
+            <Text
+              variant="caption"
+              weight="semibold"
+              color="onAccent"
+              maxFontSizeMultiplier={CONFINED_SCALE}
+            >
               {label}
             </Text>
           </Touchable>

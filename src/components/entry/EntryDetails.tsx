@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { MAX_NOTE_LENGTH, MAX_PAYEE_LENGTH } from '@/domain/ledger/entry';
 import { useDayName } from '@/src/hooks/common/useFormat';
 import type { EntryForm } from '@/src/hooks/entry/useEntryForm';
-import { Button, Card, DateSheet, Divider, HStack, Icon, Input } from '../common';
+import { AdaptiveStack, Button, Card, DateSheet, Divider, HStack, Icon, Input } from '../common';
 import { SharingFields } from '../household/SharingFields';
 import { PayeeSuggestions } from './PayeeSuggestions';
 import { Recognised } from './Recognised';
@@ -21,22 +21,24 @@ export function EntryDetails({
 
   return (
     <Card gap={0} style={styles.card}>
-      <HStack gap={12}>
-        <Icon name="storefront-outline" size={18} color="quiet" />
-        <Recognised on={recognised.payee} grow>
-          <Input
-            aria-label={t('entry.payee')}
-            placeholder={t('entry.payee')}
-            value={draft.payee}
-            maxLength={MAX_PAYEE_LENGTH}
-            autoCapitalize="words"
-            returnKeyType="done"
-            onFocus={() => setSuggesting(true)}
-            // Not on blur, which comes before the tap on a suggestion and would take it away.
-            onSubmitEditing={() => setSuggesting(false)}
-            onChangeText={(payee) => change({ payee })}
-          />
-        </Recognised>
+      <AdaptiveStack gap={12}>
+        <HStack gap={12} grow>
+          <Icon name="storefront-outline" size={18} color="quiet" />
+          <Recognised on={recognised.payee} grow>
+            <Input
+              aria-label={t('entry.payee')}
+              placeholder={t('entry.payee')}
+              value={draft.payee}
+              maxLength={MAX_PAYEE_LENGTH}
+              autoCapitalize="words"
+              returnKeyType="done"
+              onFocus={() => setSuggesting(true)}
+              // Not on blur, which comes before the tap on a suggestion and would take it away.
+              onSubmitEditing={() => setSuggesting(false)}
+              onChangeText={(payee) => change({ payee })}
+            />
+          </Recognised>
+        </HStack>
         <Recognised on={recognised.date}>
           <Button
             label={date}
@@ -47,7 +49,7 @@ export function EntryDetails({
             onPress={() => setPickingDate(true)}
           />
         </Recognised>
-      </HStack>
+      </AdaptiveStack>
       {suggesting && (
         <PayeeSuggestions
           ledger={ledger}

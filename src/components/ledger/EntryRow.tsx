@@ -5,7 +5,7 @@ import type { Ledger } from '@/domain/ledger/ledger';
 import type { ColorName } from '@/src/constants/colors';
 import { useDayName, useFormat } from '@/src/hooks/common/useFormat';
 import { useEntryWords } from '@/src/hooks/ledger/useEntryWords';
-import { Row, Text, Touchable, VStack } from '../common';
+import { Row, Text, Touchable } from '../common';
 import { RatePending } from '../fx/RateFacts';
 import { EntryPills } from '../reactions/EntryPills';
 import { CategoryTile } from './CategoryTile';
@@ -42,20 +42,21 @@ export const EntryRow = memo(function EntryRow({ ledger, entry, dated, onOpen }:
         leading={<CategoryTile category={category} />}
         title={title}
         subtitle={details.filter(Boolean).join(' · ')}
-        trailing={
-          <VStack align="flex-end">
-            <Text weight="semibold" color={AMOUNT_COLORS[entry.kind]} figures>
-              {amount}
-            </Text>
-            {entry.currency !== ledger.currency && (
-              <>
-                <Text variant="caption" color="quiet" figures>
-                  {format.money(Math.abs(entry.amount), entry.currency)}
-                </Text>
-                <RatePending money={entry} />
-              </>
-            )}
-          </VStack>
+        valueColor={AMOUNT_COLORS[entry.kind]}
+        value={
+          entry.currency === ledger.currency ? (
+            amount
+          ) : (
+            <>
+              <Text weight="semibold" color={AMOUNT_COLORS[entry.kind]} figures>
+                {amount}
+              </Text>
+              <Text variant="caption" color="quiet" figures>
+                {format.money(Math.abs(entry.amount), entry.currency)}
+              </Text>
+              <RatePending money={entry} />
+            </>
+          )
         }
       />
       {couple && <EntryPills couple={couple} entryId={entry.id} />}

@@ -10,7 +10,7 @@ import { useEntryActions } from '@/src/hooks/ledger/useEntryActions';
 import { useEntryWords } from '@/src/hooks/ledger/useEntryWords';
 import { useUserId } from '@/src/hooks/session/useSession';
 import { ReceiptLink } from '../capture/ReceiptLink';
-import { Button, Card, Fact, HStack, Money, Sheet, Text, VStack } from '../common';
+import { AdaptiveStack, Button, Card, Fact, HStack, Money, Sheet, Text, VStack } from '../common';
 import { RateFacts } from '../fx/RateFacts';
 import { EntryFix } from '../reactions/EntryFix';
 import { EntryReactions } from '../reactions/EntryReactions';
@@ -72,7 +72,7 @@ export function EntrySheet({ ledger, entry, onClose }: EntrySheetProps) {
       {couple && <EntryFix couple={couple} entry={entry} />}
       {couple && <EntryReactions couple={couple} entryId={entry.id} onDraftChange={setTyping} />}
       {actions && (
-        <HStack>
+        <AdaptiveStack>
           <Button
             label={t('common.delete')}
             icon="trash"
@@ -81,7 +81,7 @@ export function EntrySheet({ ledger, entry, onClose }: EntrySheetProps) {
             onPress={closeAnd(actions.remove)}
           />
           <Button label={t('common.edit')} icon="pencil" grow onPress={closeAnd(actions.edit)} />
-        </HStack>
+        </AdaptiveStack>
       )}
       {!actions && couple && !ledger.archived && (
         <Button

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { addMonths, type Month } from '@/domain/values/day';
 import { chunk } from '@/domain/values/lists';
 import { useFormat } from '@/src/hooks/common/useFormat';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { Button, HStack, Sheet, Stepper } from '../common';
 
 interface MonthSheetProps {
@@ -21,7 +22,7 @@ export function MonthSheet({ value, onChange, onClose }: MonthSheetProps) {
   return (
     <Sheet title={t('ledger.month')} onClose={onClose}>
       <Stepper label={String(year)} unit="year" onStep={(step) => setYear(year + step)} />
-      {chunk(months, 3).map((row) => (
+      {chunk(months, useLargeText() ? 1 : 3).map((row) => (
         <HStack key={row[0]}>
           {row.map((month) => (
             <Button

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { spendingOf, type Entry } from '@/domain/ledger/entry';
 import { sumOf } from '@/domain/values/money';
 import { useFormat } from '@/src/hooks/common/useFormat';
-import { Card, Text, VStack } from '../common';
+import { AdaptiveStack, Card, Text, VStack } from '../common';
 
 export function SearchTotal({
   entries,
@@ -19,25 +19,28 @@ export function SearchTotal({
 
   return (
     <Card tinted role="status" testID="search-total" style={styles.card}>
-      <Text variant="secondary" color="quiet" grow>
-        {t('ledger.found', { count: entries.length })}
-      </Text>
-      <VStack align="flex-end">
-        {(spent !== 0 || income === 0) && (
-          <Text variant="secondary" weight="semibold">
-            {t('ledger.foundSpent', { amount: format.money(spent, currency) })}
-          </Text>
-        )}
-        {income !== 0 && (
-          <Text variant="secondary" weight="semibold" color="positive">
-            {t('ledger.foundIncome', { amount: format.money(income, currency) })}
-          </Text>
-        )}
-      </VStack>
+      <AdaptiveStack gap={12}>
+        <Text variant="secondary" color="quiet" grow>
+          {t('ledger.found', { count: entries.length })}
+        </Text>
+        <VStack align="flex-end" style={styles.sums}>
+          {(spent !== 0 || income === 0) && (
+            <Text variant="secondary" weight="semibold">
+              {t('ledger.foundSpent', { amount: format.money(spent, currency) })}
+            </Text>
+          )}
+          {income !== 0 && (
+            <Text variant="secondary" weight="semibold" color="positive">
+              {t('ledger.foundIncome', { amount: format.money(income, currency) })}
+            </Text>
+          )}
+        </VStack>
+      </AdaptiveStack>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', marginTop: 4, paddingVertical: 10 },
+  sums: { flexShrink: 1 },
+  card: { marginTop: 4, paddingVertical: 10 },
 });
