@@ -7,7 +7,7 @@ import { fieldsOf, isLive, versionOf } from '@/domain/records/envelope';
 import { addDays, dayAt, monthOf } from '@/domain/values/day';
 import { records } from '@/functions/src/platform/records';
 import { deleting, saving } from '@/src/sync/changes';
-import { eventually } from './device';
+import { allSent, eventually } from './device';
 import { Model } from './model';
 import { TriggerEvents } from './triggerEvents';
 import { addUnreliablePhone } from './unreliablePhone';
@@ -91,9 +91,7 @@ it(
     /** A spell of good signal, without which the backlog would outgrow the emulator. */
     async function calm() {
       for (const phone of phones) await Object.assign(phone, { lossy: false }).restart();
-      await eventually(() =>
-        expect(phones.map(({ sync }) => sync.store.getState().unsent)).toEqual([0, 0, 0]),
-      );
+      await Promise.all(phones.map(({ sync }) => allSent(sync)));
       await Promise.all(phones.map((phone) => Object.assign(phone, { lossy: true }).drainStream()));
     }
 

@@ -36,6 +36,10 @@ export async function eventually<Result>(
   }
 }
 
+/** Unlike `sync.allSent`, it waits through the emulator's moments offline. */
+export const allSent = (sync: Sync) =>
+  eventually(() => expect(sync.store.getState().unsent).toBe(0));
+
 export function connectPhone(through = ports) {
   const firebase = connectToEmulators(through, inMemoryPersistence, randomUUID());
   afterTest(() => deleteApp(firebase.auth.app));

@@ -14,7 +14,7 @@ import { saving } from '@/src/sync/changes';
 import { startSession } from '@/src/sync/session';
 import { fakeServices } from '../fakes/services';
 import { MemoryStorage } from '../fakes/storage';
-import { addDevice, afterTest, connectPhone, eventually } from './device';
+import { addDevice, afterTest, allSent, connectPhone, eventually } from './device';
 
 const log = (sync, person, payee: string) =>
   sync.commit(
@@ -109,7 +109,7 @@ it('goes offline while the server is down, and catches up by itself when it retu
   const maya = await addPerson('Maya');
   const sync = await (await addDevice(maya, { ...ports, firestore: port })).open();
   await log(sync, maya, 'Before');
-  await sync.allSent();
+  await allSent(sync);
 
   stopServer();
   await log(sync, maya, 'During');

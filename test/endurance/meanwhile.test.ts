@@ -17,7 +17,7 @@ import { records, transact } from '@/functions/src/platform/records';
 import { postDue } from '@/src/hooks/recurring/postDue';
 import { adjusting, movingEntry, saving } from '@/src/sync/changes';
 import { netsOf } from '../functions/tripSupport';
-import { addDevice, eventually } from './device';
+import { addDevice, allSent, eventually } from './device';
 
 // What a phone does offline, against what others do meanwhile.
 
@@ -30,7 +30,7 @@ async function offlineOnceItHas(person, space, collection, count = 1) {
 
 async function reconnect(sync) {
   await sync.setConnected(true);
-  await eventually(() => expect(sync.store.getState().unsent).toBe(0));
+  await allSent(sync);
   expect(sync.store.getState().refused).toEqual([]);
 }
 

@@ -8,9 +8,10 @@ import { ROOT } from '@/domain/records/space';
 import { MINUTE } from '@/domain/values/duration';
 import { records } from '@/functions/src/platform/records';
 import type { Remote } from '@/src/api/remote';
+import { placeKey } from '@/src/store/recordStore';
 import { adjusting, changing, creating, deleting, saving } from '@/src/sync/changes';
 import { times } from '../functions/support';
-import { addDevice, eventually } from './device';
+import { addDevice, allSent, eventually } from './device';
 
 const OLD = '2020-03-10';
 const holds = (sync, space, count: number) =>
@@ -18,7 +19,7 @@ const holds = (sync, space, count: number) =>
 
 /** Notes what is listened to and what arrives, with the server's clock past the overlap. */
 function watched(remote: Remote) {
-  const log = { listeningTo: [] as string[], answered: 0, arrived: [] };
+  const log = { listeningTo: [] as string[], unanswered: new Set(), arrived: [] };
   const watching: Remote = {
     ...remote,
     serverTime: async () => Date.now() + 2 * MINUTE,
@@ -29,10 +30,11 @@ function watched(remote: Remote) {
     },
     listen(place, from, listener) {
       log.listeningTo.push(place.space);
+      log.unanswered.add(placeKey(place));
       return remote.listen(place, from, {
         ...listener,
         onChanges(changes) {
-          log.answered += Number(changes.current);
+          if (changes.current) log.unanswered.delete(placeKey(place));
           log.arrived.push(...changes.records);
           listener.onChanges(changes);
         },
@@ -72,7 +74,7 @@ it('pages a long history to a new phone with this month first, then rereads none
 
   const { log, remote } = watched(device.remote);
   const sync = await device.open({ remote });
-  await eventually(() => expect(log.answered).toBe(log.listeningTo.length));
+  await eventually(() => expect([...log.unanswered]).toEqual([]));
   expect(log.arrived.filter((record) => 'payee' in record)).toEqual([]);
   expect(log.listeningTo.length + log.arrived.length).toBeLessThanOrEqual(60);
 
@@ -128,7 +130,7 @@ it('reopens for 54 reads however many trips there are, and freshens the one that
   const shows = ({ space }, count: number) =>
     eventually(async () => expect(await sync.read(space, 'tripExpenses')).toHaveLength(count));
   for (const trip of [settled, quiet, busy]) await shows(trip, 1);
-  await eventually(() => expect(log.answered).toBeGreaterThanOrEqual(log.listeningTo.length));
+  await eventually(() => expect([...log.unanswered]).toEqual([]));
   const lookUps = log.listeningTo.filter((space) => /^(households|trips)/.test(space));
   expect(new Set(lookUps)).toEqual(new Set([household.space, busy.space]));
   expect(log.listeningTo.length + lookUps.length + log.arrived.length).toBe(54);
@@ -174,7 +176,7 @@ it('steps over one refused edit in a batch, which then counts in no sum', async 
       ),
     ),
   );
-  await sync.allSent();
+  await allSent(sync);
 
   expect(sync.store.getState().refused).toMatchObject([
     { edit: { recordId: 'row3' }, reason: 'notAllowed' },
@@ -194,7 +196,7 @@ it('offers a refused entry back once, as its author last left it', async () => {
   await sync.commit(deleting(household.space, 'entries', 'mistake'));
   await changeRecord(ROOT, 'households', household.id, { status: 'ended' });
   await sync.setConnected(true);
-  await sync.allSent();
+  await allSent(sync);
 
   expect(sync.store.getState().refused).toMatchObject([
     { edit: { recordId: 'shop', fields: { amount: -1200 } } },
@@ -218,7 +220,7 @@ it('keeps each setting as it was last changed, on whichever device', async () =>
   await set(tablet, { displayName: 'Earlier' });
   await set(tablet, { maskWidget: true });
   await set(phone, { displayName: 'Later', biometric: true });
-  await phone.allSent();
+  await allSent(phone);
   await tablet.setConnected(true);
 
   for (const sync of [phone, tablet])
@@ -232,7 +234,7 @@ it('gives up on a refused import without trying every row', async () => {
   const sync = await device.open({ remote: { ...device.remote, send } });
   const fields = entryFields(maya, maya.personal, { cost: '1', importId: 'expired' });
   await sync.commit(times(300, (index) => creating(maya.space, 'entries', `row${index}`, fields)));
-  await sync.allSent();
+  await allSent(sync);
 
   expect(sync.store.getState().refused).toHaveLength(300);
   expect(send.mock.calls.length).toBeLessThan(20);
@@ -245,7 +247,7 @@ it('sends a typed entry ahead of rows that are being imported', async () => {
   await sync.commit(times(3, (index) => creating(maya.space, 'entries', `row${index}`, fields)));
   await sync.commit(saving(maya.space, 'entries', 'typed', fields));
   await sync.setConnected(true);
-  await sync.allSent();
+  await allSent(sync);
 
   const arrived = await records(maya.space, 'entries').list((all) => all.orderBy('syncedAt'));
   expect(arrived.map(({ id }) => id)).toEqual(['typed', 'row0', 'row1', 'row2']);
@@ -266,7 +268,7 @@ it('refuses nothing when two devices write one entry at the same moment', async 
       ),
     );
   }
-  await Promise.all(syncs.map((sync) => sync.allSent()));
+  await Promise.all(syncs.map(allSent));
   const { note } = await records(maya.space, 'entries').get(entry.id);
   expect(note).toMatch(/^4/);
   for (const sync of syncs) {

@@ -8,7 +8,7 @@ import { fieldsOf } from '@/domain/records/envelope';
 import { householdSpace, userSpace } from '@/domain/records/space';
 import { shardFromKey } from '@/src/store/recordStore';
 import type { Sync } from '@/src/sync/sync';
-import { addDevice, eventually } from '../endurance/device';
+import { addDevice, allSent, eventually } from '../endurance/device';
 
 // The samples are what a release wrote. Never edit them: a later release has to open them as they are.
 const sample = (name: string): [string, any][] =>
@@ -75,7 +75,7 @@ it('sends its outbox to a database of format 1, which a new phone then opens who
     Promise.all(onServer.map(([path, data]) => getFirestore().doc(path).set(data))),
   );
   const sync = await openSample(true);
-  await sync.allSent();
+  await allSent(sync);
   await expectWhole(sync);
 
   const fresh = await (await addDevice(maya as never)).open();
