@@ -7,26 +7,38 @@ import { collectionPath } from '@/domain/records/space';
 import { createCaller } from './calls';
 import { refusalFrom } from './errors';
 import type { Firebase } from './firebase';
+import { undoOverruledMove } from './overruledMove';
 import { revalueEdits, type Address, type Reader } from './revalueEdits';
 
 interface Outcome {
   /** The record as it will stand, if there is one. */
   record: Envelope | undefined;
-  write?: { edit: Edit; record: Envelope };
+  writes: { edit: Edit; record: Envelope }[];
+}
+
+async function outcomeAgainst(
+  stored: Envelope | undefined,
+  edit: Edit,
+  userId: string,
+  read: Reader,
+): Promise<Outcome> {
+  const verdict = edit.previews ? 'yielded' : judgeEdit(stored, edit);
+  const isContested = stored && versionOf(stored) !== edit.baseVersion;
+  if (isContested && isLogged(edit) && (verdict === 'apply' || verdict === 'superseded')) {
+    const { writes } = await outcomeOf(asSuperseded(edit), userId, read);
+    // An edit that was logged as lost stays lost when it is sent again.
+    if (verdict === 'superseded' || writes.length === 0) return { record: stored, writes };
+  }
+  if (verdict !== 'apply') return { record: stored, writes: [] };
+  const record = applyEdit(stored, edit, userId);
+  return { record, writes: [{ edit, record }] };
 }
 
 async function outcomeOf(edit: Edit, userId: string, read: Reader): Promise<Outcome> {
   const stored = await read(edit);
-  const verdict = edit.previews ? 'yielded' : judgeEdit(stored, edit);
-  const isContested = stored && versionOf(stored) !== edit.baseVersion;
-  if (isContested && isLogged(edit) && (verdict === 'apply' || verdict === 'superseded')) {
-    const { write } = await outcomeOf(asSuperseded(edit), userId, read);
-    // An edit that was logged as lost stays lost when it is sent again.
-    if (verdict === 'superseded' || !write) return { record: stored, write };
-  }
-  if (verdict !== 'apply') return { record: stored };
-  const record = applyEdit(stored, edit, userId);
-  return { record, write: { edit, record } };
+  const { record, writes } = await outcomeAgainst(stored, edit, userId, read);
+  const undone = stored && record ? await undoOverruledMove(edit, stored, record, read) : [];
+  return { record, writes: [...writes, ...undone] };
 }
 
 /**
@@ -54,10 +66,11 @@ export async function writeEdits(firebase: Firebase, userId: string, edits: Edit
         : await revalueEdits(edits, read, createCaller(firebase));
 
     const outcomes = await Promise.all(valued.map((edit) => outcomeOf(edit, userId, readStored)));
-    revisionsTried = outcomes.map(({ record, write }) => `${record?.revision}${!!write}`).join();
-    for (const { write } of outcomes) {
-      if (write) transaction.set(refOf(write.edit), toDocument(write.record, serverTimestamp()));
-    }
+    revisionsTried = outcomes
+      .map(({ record, writes }) => `${record?.revision}+${writes.length}`)
+      .join();
+    for (const { edit, record } of outcomes.flatMap(({ writes }) => writes))
+      transaction.set(refOf(edit), toDocument(record, serverTimestamp()));
     return outcomes.flatMap(({ record }) => record ?? []);
   }
 

@@ -12,10 +12,11 @@ import { Refusal } from '@/domain/server/refusal';
 import { repaymentSchema } from '@/domain/trips/records';
 import { markFor } from '@/domain/trips/repayments';
 import { dayAt } from '@/domain/values/day';
+import { HOUR } from '@/domain/values/duration';
 import { converterFor } from '@/functions/src/fx/rates';
 import { records, transact } from '@/functions/src/platform/records';
 import { postDue } from '@/src/hooks/recurring/postDue';
-import { adjusting, movingEntry, saving } from '@/src/sync/changes';
+import { adjusting, movingEntry, saving, toQueued } from '@/src/sync/changes';
 import { netsOf } from '../functions/tripSupport';
 import { addDevice, allSent, eventually } from './device';
 
@@ -229,3 +230,43 @@ it('shares an entry once when two offline devices both move it to the household'
   expect(await onServer(maya.space, 'entries')).toEqual([]);
   expect(await onServer(household.space, 'entries')).toHaveLength(1);
 });
+
+describe.each(['personal', 'household'])(
+  'a %s entry that one device moves and another edits',
+  (origin) => {
+    it.each([
+      ['edit', 'move'],
+      ['edit', 'edit'],
+      ['move', 'move'],
+      ['move', 'edit'],
+    ])('counts once, as the later %s left it, when the %s arrives first', async (later, first) => {
+      const { maya, household } = await addCouple();
+      const [from, to] =
+        origin === 'personal' ? [maya.personal, household] : [household, maya.personal];
+      const [entry] = await addEntries(maya, from, [{ cost: '5', date: '2020-03-10' }]);
+      const changes = {
+        move: movingEntry(from.space, to.space, entry, entryFields(maya, to, { cost: '5' })),
+        edit: [saving(from.space, 'entries', entry.id, entryFields(maya, from, { cost: '7' }))],
+      };
+      const { remote } = await addDevice(maya);
+      for (const name of first === 'move' ? ['move', 'edit'] : ['edit', 'move']) {
+        const madeAt = Date.now() - (name === later ? HOUR : 2 * HOUR);
+        for (const change of changes[name]) {
+          const { edit } = toQueued(
+            change,
+            change.recordId === entry.id ? entry : undefined,
+            maya.id,
+            madeAt,
+          );
+          await remote.send(edit, [edit]);
+        }
+      }
+
+      const amountsIn = async ({ space }) =>
+        (await onServer(space, 'entries')).map(({ amount }) => amount);
+      expect([await amountsIn(from), await amountsIn(to)]).toEqual(
+        later === 'edit' ? [[-700], []] : [[], [-500]],
+      );
+    });
+  },
+);
