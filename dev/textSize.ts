@@ -23,9 +23,9 @@ function propsOf(element: Element): TextProps {
   // React keeps two fibers for each element, and uses them in turn.
   const either: Fiber | undefined = held('__reactFiber');
   const own = either?.memoizedProps === held('__reactProps') ? either : either?.alternate;
-  const props = {};
+  let props: TextProps = {};
   for (let fiber = own?.return; fiber && typeof fiber.type !== 'string'; fiber = fiber.return)
-    Object.assign(props, { ...fiber.memoizedProps, ...props });
+    props = { ...fiber.memoizedProps, ...props };
   return props;
 }
 
@@ -60,8 +60,10 @@ function scaleText() {
   sheet.disabled = false;
 
   for (let [element, scale] of shrinking) {
-    while (overflows(element) && scale > 1)
-      element.style.setProperty('--scale', String((scale = Math.max(1, scale - 0.05))));
+    while (overflows(element) && scale > 1) {
+      scale = Math.max(1, scale - 0.05);
+      element.style.setProperty('--scale', String(scale));
+    }
   }
 }
 

@@ -53,6 +53,7 @@ export function EventList({ couple, events, readUpTo, footer, onEndReached }: Ev
         renderItem={renderItem}
         keyExtractor={({ id }) => id}
         ListFooterComponent={footer}
+        ListFooterComponentStyle={styles.footer}
         onEndReached={onEndReached}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}
@@ -65,5 +66,6 @@ export function EventList({ couple, events, readUpTo, footer, onEndReached }: Ev
 }
 
 const styles = StyleSheet.create({
+  footer: { paddingTop: 12 },
   content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { APPLE_BUTTON } from '@/src/constants/appleButton';
-import { RADIUS } from '@/src/constants/theme';
+import { CONFINED_SCALE, RADIUS } from '@/src/constants/theme';
 import { useTheme } from '@/src/hooks/common/useTheme';
 import { Icon, Text, Touchable } from '../common';
 
@@ -15,7 +15,7 @@ export function AppleButton({ busy, onPress }: { busy: boolean; onPress(): void 
       style={[styles.button, { backgroundColor: fill }]}
     >
       {busy ? <ActivityIndicator aria-hidden color={ink} /> : <Icon name="logo-apple" tint={ink} />}
-      <Text weight="semibold" style={{ color: ink }}>
+      <Text weight="semibold" maxFontSizeMultiplier={CONFINED_SCALE} style={{ color: ink }}>
         {t('signIn.withApple')}
       </Text>
     </Touchable>

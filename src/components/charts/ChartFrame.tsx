@@ -9,6 +9,7 @@ const AXIS_WIDTH = 44;
 const SLOT_LABEL_WIDTH = 64;
 /** Roughly, with a share of the gap between two labels. */
 const CHARACTER_WIDTH = 10;
+const SHORT_NAME = 5;
 /** A drag has to go this far sideways before it stops being a scroll. */
 const DRAG_START = 8;
 export const LABEL_HEIGHT = TYPE.caption.lineHeight;
@@ -92,6 +93,9 @@ export function ChartFrame({
   const longest = Math.max(1, ...slots.map((name) => name.length));
   const stride = Math.ceil((longest * CHARACTER_WIDTH) / slotWidth);
 
+  // A long name under the last slot would reach past the edge of the card.
+  const lastNamed = last - (longest > SHORT_NAME ? Math.floor(stride / 3) : 0);
+
   function select(wanted: number) {
     const slot = Math.min(last, Math.max(0, wanted));
     if (slot === selected) return;
@@ -125,7 +129,7 @@ export function ChartFrame({
           <View style={styles.slots}>
             {slots.map(
               (name, slot) =>
-                (last - slot) % stride === 0 && (
+                (lastNamed - slot) % stride === 0 && (
                   <SlotLabel key={slot} slot={slot} slots={slots.length} strong={slot === selected}>
                     {name}
                   </SlotLabel>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { CONFINED_SCALE, GUTTER, MOST_SCALE, RADIUS } from '@/src/constants/theme';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { themedStyles } from '@/src/hooks/common/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -22,6 +23,9 @@ interface ChipProps {
 
 export function Chip({ label, icon, iconTint, selected, menu, quiet, ...press }: ChipProps) {
   const styles = useStyles();
+  // A menu sits in a bar, where large text leaves no room for its icon.
+  const inBar = menu && !quiet;
+  const crowded = useLargeText() && inBar;
   const ink = selected ? 'onAccent' : 'text';
   return (
     <Touchable
@@ -31,13 +35,15 @@ export function Chip({ label, icon, iconTint, selected, menu, quiet, ...press }:
       style={styles.target}
     >
       <View style={[styles.chip, quiet && styles.quiet, selected && styles.selected]}>
-        {icon && <Icon name={icon} size={16} color={ink} tint={selected ? undefined : iconTint} />}
+        {icon && !crowded && (
+          <Icon name={icon} size={16} color={ink} tint={selected ? undefined : iconTint} />
+        )}
         <Text
           variant={quiet ? 'caption' : 'secondary'}
           weight={menu ? 'semibold' : 'medium'}
           color={ink}
           numberOfLines={1}
-          maxFontSizeMultiplier={menu && !quiet ? CONFINED_SCALE : MOST_SCALE.secondary}
+          maxFontSizeMultiplier={inBar ? CONFINED_SCALE : MOST_SCALE.secondary}
         >
           {label}
         </Text>

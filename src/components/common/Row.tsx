@@ -28,7 +28,7 @@ export interface RowProps extends Pick<
   trailing?: ReactNode;
   /** Shows that the row leads somewhere. */
   chevron?: boolean;
-  /** Cuts the title and subtitle to a line each. */
+  /** Cuts the title and subtitle to a line each, or two with large text. */
   oneLine?: boolean;
 }
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import {
   useCountdownActions,
   useOccasionDay,
@@ -29,6 +30,7 @@ export function Countdowns({ couple }: { couple: Couple }) {
   const { t } = useTranslation();
   const { occasions, arrived } = useOccasions(couple);
   const [{ openForm }, dayOf] = [useCountdownActions(couple), useOccasionDay()];
+  const largeText = useLargeText();
   const { me, ledger } = couple;
   if (!arrived) return <Arriving />;
 
@@ -48,7 +50,7 @@ export function Countdowns({ couple }: { couple: Couple }) {
           <Row
             key={id}
             testID="countdown"
-            leading={<IconTile {...PICTURE_LOOKS[picture]} />}
+            leading={!largeText && <IconTile {...PICTURE_LOOKS[picture]} />}
             title={title}
             subtitle={dayOf(occasion)}
             value={<Distance days={occasion.daysToGo} />}

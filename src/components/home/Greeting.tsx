@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useFormat } from '@/src/hooks/common/useFormat';
+import { useLargeText } from '@/src/hooks/common/useLargeText';
 import { useToday } from '@/src/hooks/common/useToday';
 import { useStreak } from '@/src/hooks/ledger/useStreak';
 import { useProfile } from '@/src/hooks/session/useProfile';
@@ -16,11 +17,12 @@ export function Greeting() {
   const [streak, { width, fontScale }] = [useStreak(), useWindowDimensions()];
   const name = useProfile().displayName;
   const room = width / fontScale - name.length * CHARACTER_WIDTH;
+  const date = useFormat().day(useToday(), 'weekday');
   const streakWords = t('home.streak', { count: streak });
   return (
     <TabHeader
       title={t('home.greeting', { name })}
-      subtitle={useFormat().day(useToday(), 'weekday')}
+      subtitle={useLargeText() ? undefined : date}
       trailing={
         <>
           <View accessible role="img" aria-label={streakWords}>

@@ -136,7 +136,7 @@ const useStyles = themedStyles(({ colors }) => ({
   inset: { transform: [{ scaleX: 0.86 }] },
   aside: { transform: [{ scaleY: 0.86 }] },
   pressed: { opacity: 0.85 },
-  name: { minWidth: 128 },
+  name: { minWidth: '50%' },
   ring: {
     position: 'absolute',
     width: 132,

@@ -41,6 +41,7 @@ export function BalanceCard({ couple, balances, closing, children }: BalanceCard
   const [styles, format, today, settle] = [useStyles(), useFormat(), useToday(), useSettle(couple)];
   const { me, partner, ledger } = couple;
   const open = balances.filter(({ owedToA }) => owedToA !== 0);
+  const reopened = open.filter((balance) => balance.reopened);
   const owedToA = sumOf(open, (balance) => balance.owedToA);
   const [debtor, creditor] = seenFrom(me.seat, owedToA) > 0 ? [partner, me] : [me, partner];
   const carried =
@@ -100,16 +101,16 @@ export function BalanceCard({ couple, balances, closing, children }: BalanceCard
         )}
         {children}
       </Card>
-      {open
-        .filter(({ reopened }) => reopened)
-        .map(({ month }) => (
-          <Notice
-            key={month}
-            tone="warning"
-            icon="refresh-circle"
-            message={t('household.balance.reopened', { month: format.month(month, today) })}
-          />
-        ))}
+      {reopened[0] && (
+        <Notice
+          tone="warning"
+          icon="refresh-circle"
+          message={t('household.balance.reopened', {
+            month: format.month(reopened[0].month, today),
+            count: reopened.length,
+          })}
+        />
+      )}
     </>
   );
 }

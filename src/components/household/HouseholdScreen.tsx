@@ -34,11 +34,15 @@ export function HouseholdScreen({ couple }: { couple: Couple }) {
 
   const ended = couple.ledger.archived;
   const manages = !month && !ended;
-  const subtitle = t('household.subtitle', {
-    me: couple.me.name,
-    partner: couple.partner.name,
-    month: format.month(shown.month, today),
-  });
+  const monthName = format.month(shown.month, today);
+  // Two long names would push out the month, which is all that tells one month's page from another.
+  const subtitle = month
+    ? monthName
+    : t('household.subtitle', {
+        me: couple.me.name,
+        partner: couple.partner.name,
+        month: monthName,
+      });
   const splitAction = {
     label: t('household.split.setting', { ratio: words.ratio(couple, couple.defaultSplit) }),
     onPress: () => setEditingSplit(true),

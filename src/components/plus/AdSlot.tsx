@@ -20,7 +20,7 @@ export function AdSlot() {
         leading={<IconTile {...BENEFIT_LOOKS[pitch]} />}
         title={t(`features.${pitch}.headline`)}
         subtitle={t('ad.line', { feature })}
-        trailing={<Badge label={t('ad.label')} />}
+        value={<Badge label={t('ad.label')} />}
         onPress={() => upgrade.offer(pitch)}
       />
     </ListCard>

@@ -46,6 +46,7 @@ export function RefusedEditCard({ edit, reason, onRetry, onDiscard }: RefusedEdi
       {entryIn(edit) && (
         <Button
           label={t('sync.saveToPersonal')}
+          variant="secondary"
           small
           onPress={() =>
             router.push({

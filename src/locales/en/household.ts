@@ -33,7 +33,8 @@ export const household = {
     settled: 'Marked as settled',
     carried_one: 'Includes {{count}} other open month',
     carried_other: 'Includes {{count}} other open months',
-    reopened: '{{month}} changed after it was settled, so it is open again.',
+    reopened_one: '{{month}} changed after it was settled, so it is open again.',
+    reopened_other: '{{count}} months changed after they were settled, so they are open again.',
     open: 'See how it adds up',
   },
   sums: {
