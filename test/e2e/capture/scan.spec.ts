@@ -1,5 +1,6 @@
 import { addMerchantRules } from '@/dev/seed/capture';
 import { addDays, dayAt } from '@/domain/values/day';
+import { audit, TIGHTEST_LOOKS } from '../screens/audit';
 import { addPerson, expect, records, test } from '../support';
 import { chooseReceipt } from './receiptImage';
 
@@ -50,4 +51,5 @@ test('acceptance 7: a receipt with a total of 23.40 fills in the amount and the 
     'naturalWidth',
     900,
   );
+  expect(await audit(phone.page.getByRole('dialog').last(), 'receipt', TIGHTEST_LOOKS)).toEqual([]);
 });

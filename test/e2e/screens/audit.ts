@@ -1,64 +1,54 @@
-import type { Page } from '@playwright/test';
-import axe from 'axe-core';
-import { en } from '@/src/locales/en';
+import type { Locator } from '@playwright/test';
+import { expect, test } from '../support';
+import { accessFaults, layoutFaults, textFaults } from './faults';
 
-const RAW_KEY = `\\b(${Object.keys(en).join('|')})\\.[a-z]\\w*\\.?[a-zA-Z]|\\{\\{|\\bundefined\\b|\\bNaN\\b`;
+interface Look {
+  colorScheme: 'light' | 'dark';
+  width: number;
+  fontScale?: number;
+}
 
-/** Sideways overflow, an amount that is cut short, a small touch area or an untranslated key. */
-export const layoutFaults = (page: Page): Promise<string[]> =>
-  page.evaluate(async (rawKey) => {
-    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-    const faults = [];
-    const name = (element) =>
-      `"${(element.ariaLabel ?? element.innerText ?? '').trim().slice(0, 40)}"`;
-    const scrollsSideways = (element) =>
-      element &&
-      (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
-        scrollsSideways(element.parentElement));
+const LARGE_TEXT: Look = { colorScheme: 'light', width: 390, fontScale: 2 };
 
-    for (const element of document.body.querySelectorAll<HTMLElement>('*')) {
-      if (!element.checkVisibility() || element.closest('[aria-hidden=true]')) continue;
-      const { left, right } = element.getBoundingClientRect();
-      const hasText = [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE);
-      const isControl = element.matches(
-        'button, a, input, textarea, [role=radio], [role=tab], [role=switch], [role=checkbox]',
+const EVERY_LOOK: Look[] = [
+  LARGE_TEXT,
+  ...(['light', 'dark'] as const).flatMap((colorScheme) =>
+    [320, 768, 390].map((width) => ({ colorScheme, width })),
+  ),
+];
+
+export const TIGHTEST_LOOKS: Look[] = [LARGE_TEXT, { colorScheme: 'dark', width: 320 }];
+
+/** What is wrong with a screen or a sheet. SCREENSHOTS=folder keeps a picture of each look. */
+export async function audit(view: Locator, name: string, looks = EVERY_LOOK): Promise<string[]> {
+  const page = view.page();
+  const faults = new Set<string>();
+  const inspect = async () => [...(await layoutFaults(view)), ...(await textFaults(view))];
+
+  for (const [index, { colorScheme, width, fontScale = 1 }] of looks.entries()) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height: 844 });
+    await page.evaluate((payload) => postMessage({ topic: 'fontScale', payload }), fontScale);
+
+    // A chart measures itself after a resize, so only a fault that lasts is one.
+    const found = await expect
+      .poll(inspect, { timeout: 2000 })
+      .toEqual([])
+      .then(() => [], inspect);
+    // axe-core is slow, so it runs once for each colour scheme.
+    if (looks[index + 1]?.colorScheme !== colorScheme)
+      found.push(
+        ...(await accessFaults(view, colorScheme === 'dark' ? ['color-contrast'] : undefined)),
       );
 
-      if (
-        (hasText || isControl) &&
-        (left < -1 || right > innerWidth + 1) &&
-        !scrollsSideways(element)
-      )
-        faults.push(`${name(element)} runs off the screen`);
-      if (
-        hasText &&
-        /^[−+]?\D{1,4}[\d,.]+$/.test(element.innerText) &&
-        element.scrollWidth > element.clientWidth + 1 &&
-        element.clientWidth > 0
-      )
-        faults.push(`${name(element)} is cut short`);
-      if (isControl && Math.min(element.offsetWidth, element.offsetHeight) < 44)
-        faults.push(`${name(element)} is too small to tap`);
+    const look = `${fontScale > 1 ? 'large' : colorScheme}-${width}`;
+    for (const fault of found) faults.add(`${name}, ${look}: ${fault}`);
+    if (process.env.SCREENSHOTS) {
+      const file = `${test.info().title.split(/\W/)[0]}-${look}-${name.replace(/[\w-]{36}/g, '')}`;
+      await page.screenshot({
+        path: `${process.env.SCREENSHOTS}/${file.replace(/\W+/g, '-')}.png`,
+      });
     }
-    if (document.documentElement.scrollWidth > innerWidth) faults.push('the page scrolls sideways');
-
-    const labels = [...document.querySelectorAll('[aria-label]')].map(
-      (element) => element.ariaLabel,
-    );
-    const untranslated = new RegExp(rawKey).exec([document.body.innerText, ...labels].join('\n'));
-    return untranslated ? [...faults, `"${untranslated[0]}" is not a word`] : faults;
-  }, RAW_KEY);
-
-export async function accessFaults(page: Page, onlyRules?: string[]): Promise<string[]> {
-  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(
-    (runOnly) => (window as any).axe.run({ runOnly, resultTypes: ['violations'] }),
-    onlyRules,
-  );
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(
-      ({ id, nodes: [{ html, failureSummary }] }) =>
-        `${id}: ${html.replace(/ class="[^"]*"/g, '').slice(0, 160)} ${failureSummary.slice(25, 200)}`,
-    );
+  }
+  return [...faults];
 }
