@@ -1,18 +1,9 @@
-import {
-  createContext,
-  use,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
-import { View } from 'react-native';
-import Swipeable, {
-  type SwipeableMethods,
-  type SwipeableProps,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { CONFINED_SCALE } from '@/src/constants/theme';
+import { useSwipe } from '@/src/hooks/common/useSwipe';
 import { themedStyles } from '@/src/hooks/common/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -36,89 +27,58 @@ interface SwipeRowProps {
   children(unlessSwiped: (onPress: () => void) => () => void): ReactNode;
 }
 
-interface Content extends Pick<SwipeRowProps, 'actions'> {
-  face: ReactNode;
-  swiped: boolean;
+function ActionButton({ label, icon, destructive, onPress }: SwipeAction) {
+  const styles = useStyles();
+  return (
+    <Touchable style={[styles.action, destructive && styles.destructive]} onPress={onPress}>
+      <Icon name={icon} size={18} color="onAccent" />
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="onAccent"
+        maxFontSizeMultiplier={CONFINED_SCALE}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
 }
 
-/** Swipeable costs more to draw than a row does, so new content goes past it and not through it. */
-const ContentContext = createContext<Content>({ face: null, actions: [], swiped: false });
-
-const Face = () => use(ContentContext).face;
-
-function Actions({ close }: Pick<SwipeableMethods, 'close'>) {
+/** Gesture Handler's own Swipeable costs more to draw and measure than the row that it holds. */
+export function SwipeRow({ id, actions, children }: SwipeRowProps) {
   const styles = useStyles();
-  const { actions, swiped } = use(ContentContext);
+  const { swiped, pan, slide, close } = useSwipe(id, actions.length * ACTION_WIDTH);
   return (
-    <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
-      {swiped &&
-        actions.map(({ label, icon, destructive, onPress }) => (
-          <Touchable
-            key={label}
-            style={[styles.action, destructive && styles.destructive]}
-            onPress={() => {
-              close();
-              onPress();
-            }}
-          >
-            <Icon name={icon} size={18} color="onAccent" />
-            <Text
-              variant="caption"
-              weight="semibold"
-              color="onAccent"
-              maxFontSizeMultiplier={CONFINED_SCALE}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        ))}
+    <View>
+      {swiped && (
+        <View style={[StyleSheet.absoluteFill, styles.actions]}>
+          {actions.map((action) => (
+            <ActionButton
+              key={action.label}
+              {...action}
+              onPress={() => {
+                close();
+                action.onPress();
+              }}
+            />
+          ))}
+        </View>
+      )}
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <Animated.View style={[styles.face, slide]}>
+          {children((onPress) => () => !swiped && onPress())}
+          {swiped && (
+            <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={close} />
+          )}
+        </Animated.View>
+      </GestureDetector>
     </View>
   );
 }
 
-const renderActions: SwipeableProps['renderRightActions'] = (_progress, _drag, { close }) => (
-  <Actions close={close} />
-);
-
-export function SwipeRow({ id, actions, children }: SwipeRowProps) {
-  const styles = useStyles();
-  const row = useRef<SwipeableMethods>(null);
-  const [swipedId, setSwipedId] = useState<string | null>(null);
-  const swiped = swipedId === id;
-  const shownId = useRef(id);
-
-  useLayoutEffect(() => {
-    shownId.current = id;
-    if (swipedId === null || swiped) return;
-    row.current?.reset();
-    setSwipedId(null);
-  }, [id, swipedId, swiped]);
-
-  const enabled = actions.length > 0;
-  const swipeable = useMemo(
-    () => (
-      <Swipeable
-        ref={row}
-        enabled={enabled}
-        overshootRight={false}
-        renderRightActions={renderActions}
-        onSwipeableOpenStartDrag={() => setSwipedId(shownId.current)}
-        onSwipeableClose={() => setSwipedId(null)}
-        childrenContainerStyle={styles.face}
-      >
-        <Face />
-      </Swipeable>
-    ),
-    [enabled, styles],
-  );
-
-  const face = children((onPress) => () => !swiped && onPress());
-  return <ContentContext value={{ face, actions, swiped }}>{swipeable}</ContentContext>;
-}
-
 const useStyles = themedStyles(({ colors }) => ({
   face: { backgroundColor: colors.card },
-  actions: { flexDirection: 'row' },
-  action: { flex: 1, alignItems: 'center', gap: 2, backgroundColor: colors.accent },
+  actions: { flexDirection: 'row', justifyContent: 'flex-end' },
+  action: { width: ACTION_WIDTH, alignItems: 'center', gap: 2, backgroundColor: colors.accent },
   destructive: { backgroundColor: colors.danger },
 }));

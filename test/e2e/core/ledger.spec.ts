@@ -72,12 +72,33 @@ test('the list filters by month and category, and edits or deletes by tap or swi
   await expect(rows).toHaveText([/Noodle House/]);
   await phone.choose('All');
 
-  await phone.entry('Corner Market').dragTo(phone.entry('Corner Market'), {
-    sourcePosition: { x: 320, y: 20 },
-    targetPosition: { x: 60, y: 20 },
-    steps: 8,
-    force: true,
-  });
+  const leftEdge = async () => Math.round((await rows.first().boundingBox()).x);
+  const atRest = await leftEdge();
+  async function swipeOpen() {
+    await rows.first().dragTo(rows.first(), {
+      sourcePosition: { x: 320, y: 20 },
+      targetPosition: { x: 60, y: 20 },
+      steps: 8,
+      force: true,
+    });
+    await expect.poll(leftEdge).toBe(atRest - 144);
+  }
+  async function expectClosed() {
+    await expect(phone.button('Delete')).toBeHidden();
+    await expect.poll(leftEdge).toBe(atRest);
+  }
+
+  await swipeOpen();
+  await rows.first().click({ position: { x: 200, y: 20 }, force: true });
+  await expectClosed();
+  await swipeOpen();
+  await phone.page.getByRole('searchbox').fill('Rialto');
+  await expect(rows).toHaveText([/Rialto/]);
+  await expectClosed();
+  await phone.page.getByRole('searchbox').fill('');
+  await expect(rows).toHaveCount(2);
+
+  await swipeOpen();
   await phone.tap('Delete');
   await expect(rows).toHaveText([/Noodle House/]);
   await phone.tap('Undo');
