@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { Gate } from '@/src/components/shell/Gate';
+import { BRIEFLY_ON_TOP, StackScene } from '@/src/components/shell/StackScene';
 import { Upkeep } from '@/src/components/shell/Upkeep';
 import { useStackOptions } from '@/src/hooks/common/useStackOptions';
 
@@ -10,9 +11,10 @@ export default function AppLayout() {
   const rising = useStackOptions('slide_from_bottom');
   return (
     <Gate admits="ready">
-      <Stack screenOptions={useStackOptions()}>
+      <Stack screenOptions={useStackOptions()} screenLayout={(props) => <StackScene {...props} />}>
         <Stack.Screen name="(tabs)" />
-        {['entry', 'scan', 'upgrade'].map((name) => (
+        <Stack.Screen name="entry" options={{ ...rising, ...BRIEFLY_ON_TOP }} />
+        {['scan', 'upgrade'].map((name) => (
           <Stack.Screen key={name} name={name} options={rising} />
         ))}
         {['add', 'undo'].map((name) => (
